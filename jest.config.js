@@ -1,0 +1,51 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ROOTS = ['<rootDir>/src', '<rootDir>/test'];
+const [, ...babelToolPatterns] = transformIgnorePatterns;
+
+/** Name prefixes of the packages that ship ES modules, Flow or JSX. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry/react-native',
+  'color',
+];
+
+/** Screens and Expo adapters run once on each platform's preset. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ROOTS,
+    testMatch: ['**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jestSetup.ts'],
+    moduleNameMapper: {
+      // The precompiled build lacks the worklet transform. Metro also resolves to the source.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      ...babelToolPatterns,
+    ],
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // With a cold cache, the first test of a file also transforms React Native's lazy modules.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      roots: ROOTS,
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/services/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
