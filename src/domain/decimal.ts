@@ -1,0 +1,65 @@
+import Big from 'big.js';
+
+export const MAX_NUMBER_LENGTH = 30;
+export const MAX_NUMBER = 999_999_999;
+
+export type DecimalError =
+  | 'notANumber'
+  | 'negative'
+  | 'ambiguousComma'
+  | 'multipleSeparators'
+  | 'spaceBetweenDigits'
+  | 'tooLong';
+
+export type NumberError = DecimalError | 'tooLarge' | 'notWhole' | 'zero' | 'required';
+
+export type ParseResult<Value, ErrorCode> =
+  { isValid: true; value: Value } | { isValid: false; error: ErrorCode };
+
+export interface NumberRules {
+  isRequired?: boolean;
+  isInteger?: boolean;
+  isPositive?: boolean;
+}
+
+const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+/** "1,200" is 1200 in Australia and 1.2 in Germany. */
+const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
+
+/** Parses a non-negative decimal whose decimal mark is a dot or a comma. */
+export function parseDecimal(text: string): ParseResult<Big, DecimalError> {
+  if (text.trim().length > MAX_NUMBER_LENGTH) return { isValid: false, error: 'tooLong' };
+  if (/\d\s+\d/.test(text)) return { isValid: false, error: 'spaceBetweenDigits' };
+
+  const digits = text.replace(/\s/g, '');
+  if (/^[-−–]/.test(digits)) return { isValid: false, error: 'negative' };
+  if (AMBIGUOUS_COMMA_PATTERN.test(digits)) return { isValid: false, error: 'ambiguousComma' };
+  if (/[.,]\d*[.,]/.test(digits)) return { isValid: false, error: 'multipleSeparators' };
+  if (!DECIMAL_PATTERN.test(digits)) return { isValid: false, error: 'notANumber' };
+  return { isValid: true, value: new Big(digits.replace(',', '.')) };
+}
+
+/** Parses the text of a number field. Blank text is null unless `rules` require a value. */
+export function parseNumberField(
+  text: string,
+  rules: NumberRules = {},
+): ParseResult<number | null, NumberError> {
+  if (text.trim() === '') {
+    return rules.isRequired
+      ? { isValid: false, error: 'required' }
+      : { isValid: true, value: null };
+  }
+  const decimal = parseDecimal(text);
+  if (!decimal.isValid) return decimal;
+
+  const value = decimal.value.toNumber();
+  if (value > MAX_NUMBER) return { isValid: false, error: 'tooLarge' };
+  if (rules.isInteger && !Number.isInteger(value)) return { isValid: false, error: 'notWhole' };
+  if (rules.isPositive && value === 0) return { isValid: false, error: 'zero' };
+  return { isValid: true, value };
+}
+
+/** Formats `value` without an exponent or digit grouping, so that `parseDecimal` reads it back. */
+export function formatDecimal(value: number | Big): string {
+  return new Big(value).toFixed();
+}

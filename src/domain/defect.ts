@@ -1,0 +1,22 @@
+export const SEVERITIES = ['minor', 'major', 'critical'] as const;
+export type Severity = (typeof SEVERITIES)[number];
+
+export const DEFECT_STATUSES = ['open', 'rectified'] as const;
+export type DefectStatus = (typeof DEFECT_STATUSES)[number];
+
+export interface Defect {
+  id: string;
+  description: string;
+  severity: Severity;
+  action: string;
+  status: DefectStatus;
+  photoId: string | null;
+}
+
+export function createDefect(id: string): Defect {
+  return { id, description: '', severity: 'minor', action: '', status: 'open', photoId: null };
+}
+
+export function getOpenDefects(defects: Defect[]): Defect[] {
+  return defects.filter((defect) => defect.status === 'open');
+}
