@@ -1,0 +1,71 @@
+import { eq } from 'drizzle-orm';
+
+import type { FileStore } from '../services/fileSystem/fileSystem';
+import type { Orm } from './database';
+import { handovers } from './schema/handovers';
+import { settings } from './schema/settings';
+import { photos } from './schema/sheetCollections';
+import { sheets } from './schema/sheets';
+import { loadSettings } from './settingsRepository';
+import { DIRECTORIES, type Storage } from './storage';
+
+/**
+ * Rows and files cannot share a transaction, so rows are deleted first. An interruption then
+ * leaves only files that have no row, which `deleteOrphanedFiles` removes after the next launch.
+ */
+
+/** Returns the photos and issued PDFs of one sheet, or of every sheet and pack. */
+async function listFilePaths(orm: Orm, sheetId?: string): Promise<string[]> {
+  const photoRows = await orm
+    .select({ path: photos.fileUri })
+    .from(photos)
+    .where(sheetId === undefined ? undefined : eq(photos.sheetId, sheetId));
+  const handoverRows = await orm
+    .select({ path: handovers.filePath })
+    .from(handovers)
+    .where(sheetId === undefined ? undefined : eq(handovers.sheetId, sheetId));
+  return [...photoRows, ...handoverRows].map((row) => row.path);
+}
+
+/** Deletes those of `paths` that exist. */
+export async function deleteFiles(fileStore: FileStore, paths: string[]): Promise<void> {
+  for (const path of paths) {
+    if (await fileStore.hasFile(path)) await fileStore.deleteFile(path);
+  }
+}
+
+/** Deletes a sheet with its photos and revisions. Packs that include it stay. */
+export async function deleteSheet(storage: Storage, sheetId: string): Promise<void> {
+  const filePaths = await storage.database.write(async (orm) => {
+    const paths = await listFilePaths(orm, sheetId);
+    await orm.delete(sheets).where(eq(sheets.id, sheetId));
+    return paths;
+  });
+  await deleteFiles(storage.documents, filePaths);
+}
+
+export async function deleteAllRecords({ database, documents }: Storage): Promise<void> {
+  await database.write(async (orm) => {
+    await orm.delete(handovers);
+    await orm.delete(sheets);
+    await orm.delete(settings);
+  });
+  for (const directory of Object.values(DIRECTORIES)) {
+    await documents.deleteDirectory(directory);
+  }
+  await database.vacuum();
+}
+
+/** Deletes the files that no row refers to. If a read fails, it deletes nothing. */
+export async function deleteOrphanedFiles(storage: Storage): Promise<void> {
+  const { database, documents, newFilePaths } = storage;
+  const referencedPaths = await database.read(async (orm) => {
+    const { company } = await loadSettings(orm);
+    return new Set([company.logoPath, ...(await listFilePaths(orm))]);
+  });
+  for (const directory of Object.values(DIRECTORIES)) {
+    const paths = await documents.listFiles(directory);
+    const orphans = paths.filter((path) => !referencedPaths.has(path) && !newFilePaths.has(path));
+    await deleteFiles(documents, orphans);
+  }
+}

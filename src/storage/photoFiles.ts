@@ -1,0 +1,28 @@
+import type { Photo } from '../domain/photo';
+import { createTimestamp } from '../domain/time';
+import type { FileSystem } from '../services/fileSystem/fileSystem';
+import type { JpegOptions } from '../services/imageProcessor/imageProcessor';
+import type { Services } from '../services/services';
+import { DIRECTORIES, type Storage } from './storage';
+
+const PHOTO_ENCODING: JpegOptions = { maxEdgePixels: 1600, quality: 0.8 };
+const MIN_FREE_BYTE_COUNT = 50 * 1024 * 1024;
+
+export async function isStorageLow(fileSystem: FileSystem): Promise<boolean> {
+  const freeByteCount = await fileSystem.getFreeByteCount();
+  return freeByteCount !== null && freeByteCount < MIN_FREE_BYTE_COUNT;
+}
+
+/** Stores a scaled JPEG copy of a picked image and deletes the original. The caller adds the row. */
+export async function storePhotoFile(
+  { cryptography, fileSystem, imageProcessor }: Services,
+  storage: Storage,
+  sourceUri: string,
+): Promise<Photo> {
+  const { uri, width, height } = await imageProcessor.encodeJpegFile(sourceUri, PHOTO_ENCODING);
+  const id = cryptography.createId();
+  const fileUri = `${DIRECTORIES.photos}/${id}.jpg`;
+  await storage.documents.importFile(uri, fileUri);
+  await fileSystem.deleteTemporaryFile(sourceUri);
+  return { id, fileUri, caption: '', takenAt: createTimestamp(), width, height };
+}
