@@ -1,0 +1,30 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '../src/App';
+import { applySimulations } from './services/applySimulations';
+import { createPreviewServices } from './services/createPreviewServices';
+import { acquireTabLock } from './shell/acquireTabLock';
+import { needsDeviceFrame, showDeviceFrame } from './shell/deviceFrame';
+import { showNote } from './shell/showNote';
+
+async function startPreview(): Promise<void> {
+  const parameters = new URLSearchParams(location.search);
+  await acquireTabLock();
+
+  const services = createPreviewServices();
+
+  const simulationNames = parameters.getAll('simulate').flatMap((value) => value.split(','));
+  const simulatedServices = applySimulations(services, simulationNames);
+  registerRootComponent(() => <App services={simulatedServices} />);
+}
+
+if (needsDeviceFrame()) {
+  showDeviceFrame();
+} else {
+  startPreview().catch((error: unknown) => {
+    showNote('The preview could not start', String(error));
+    throw error;
+  });
+}

@@ -1,0 +1,12 @@
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in order. A rejection does not stop the queue. */
+export function createTaskQueue(): EnqueueTask {
+  let tail: Promise<unknown> = Promise.resolve();
+
+  return (task) => {
+    const result = tail.then(task);
+    tail = result.catch(() => {});
+    return result;
+  };
+}
