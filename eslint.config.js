@@ -20,7 +20,14 @@ function restrictImports(files, directories, packages = []) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server/', '**/dist/', '**/.expo/', '**/migrations/', '**/*.generated.ts']),
+  globalIgnores([
+    'server/',
+    'test-results/',
+    '**/dist/',
+    '**/.expo/',
+    '**/migrations/',
+    '**/*.generated.ts',
+  ]),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
@@ -50,6 +57,11 @@ module.exports = defineConfig([
       '@typescript-eslint/await-thenable': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'parseFloat'],
     },
+  },
+  // Playwright requires a destructuring pattern even for a fixture with no dependencies.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   restrictImports(['src/**'], []),
   restrictImports(['src/{hooks,stores}/**'], ['screens']),

@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ROOTS = ['<rootDir>/src', '<rootDir>/test'];
+const ROOTS = ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'];
 const [, ...babelToolPatterns] = transformIgnorePatterns;
 
 /** Name prefixes of the packages that ship ES modules, Flow or JSX. */

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
+import { connectDevServer } from './connectDevServer';
 import { applySimulations } from './services/applySimulations';
 import { createPreviewServices } from './services/createPreviewServices';
 import { acquireTabLock } from './shell/acquireTabLock';
@@ -14,6 +15,7 @@ async function startPreview(): Promise<void> {
   await acquireTabLock();
 
   const services = createPreviewServices();
+  if (__DEV__) await connectDevServer(services);
 
   const simulationNames = parameters.getAll('simulate').flatMap((value) => value.split(','));
   const simulatedServices = applySimulations(services, simulationNames);

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
 if (existsSync('server/node_modules')) {
-  // With stdin attached, `tsx watch` would consume the key presses meant for Expo.
+  // Detaches stdin, so that every key press reaches Expo.
   spawnSync('npm run dev --prefix server', {
     shell: true,
     stdio: ['ignore', 'inherit', 'inherit'],

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   ImageManipulator,
   type ImageRef,
@@ -6,7 +7,6 @@ import {
   type SaveOptions,
 } from 'expo-image-manipulator';
 
-import { createTaskQueue } from '../createTaskQueue';
 import type { FileSystem } from '../fileSystem/fileSystem';
 import type { ImageProcessor } from './imageProcessor';
 
@@ -39,10 +39,10 @@ async function encodeImage(
 export function createExpoImageProcessor(
   fileSystem: Pick<FileSystem, 'deleteTemporaryFile'>,
 ): ImageProcessor {
-  const enqueueTask = createTaskQueue();
+  const mutex = new Mutex();
 
   function encodeFile(sourceUri: string, options: EncodeOptions): Promise<ImageResult> {
-    return enqueueTask(() => encodeImage(sourceUri, options));
+    return mutex.runExclusive(() => encodeImage(sourceUri, options));
   }
 
   async function encodeBase64(sourceUri: string, options: EncodeOptions): Promise<string> {
