@@ -1,5 +1,9 @@
-import type { SheetSummary } from './sheetSummary';
+import type { Sheet } from './sheet';
+import { summarizeSheet, type SheetSummary } from './sheetSummary';
 import type { Timestamp } from './time';
+
+/** The title prints in large type on the cover. */
+export const MAX_PACK_TITLE_LENGTH = 100;
 
 /** A sheet as it was when one of its revisions was issued. */
 export interface IssuedSheet extends Omit<SheetSummary, 'status'> {
@@ -26,4 +30,35 @@ export interface Handover {
   sha256: string;
   byteCount: number;
   pageCount: number;
+}
+
+export function createIssuedSheet(sheet: Sheet, revision: number): IssuedSheet {
+  const { status, ...summary } = summarizeSheet(sheet);
+  return { ...summary, revision };
+}
+
+/** Returns the trimmed `values` that have text, each once. */
+export function listDistinctValues(values: string[]): string[] {
+  return [...new Set(values.map((value) => value.trim()))].filter((value) => value !== '');
+}
+
+/** Returns the site that `sheets` name, or an empty string if they name several. */
+export function findCommonSite(sheets: Pick<Sheet, 'site'>[]): string {
+  const [site = '', ...otherSites] = listDistinctValues(sheets.map((sheet) => sheet.site));
+  return otherSites.length === 0 ? site : '';
+}
+
+/** Orders sheets by site, board, circuit and date, with "DB-2" before "DB-10". */
+export function sortForPack(sheets: SheetSummary[]): SheetSummary[] {
+  const collator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+  const compareText = (first: string, second: string): number =>
+    collator.compare(first.trim(), second.trim());
+  return [...sheets].sort(
+    (first, second) =>
+      compareText(first.site, second.site) ||
+      compareText(first.board || first.assetTag, second.board || second.assetTag) ||
+      compareText(first.circuit, second.circuit) ||
+      compareText(first.testDate, second.testDate) ||
+      compareText(first.number, second.number),
+  );
 }
