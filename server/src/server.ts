@@ -12,7 +12,7 @@ const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Lets requests in progress finish for up to SHUTDOWN_TIMEOUT_MS, then closes the pool. */
   stop: () => Promise<void>;

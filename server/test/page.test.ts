@@ -24,6 +24,20 @@ describe("the recipient's page", () => {
     expect(page.getTexts('.checksum')).toEqual([hash('sha256', SAMPLE_PDF)]);
   });
 
+  it('answers concurrent visits each with its own handover', async ({ client }) => {
+    const first = await client.publishHandover({ title: 'First' });
+    const second = await client.publishHandover({ title: 'Second' });
+    const links = [second, { linkPath: '/h/unknown' }, first, second];
+
+    const pages = await Promise.all(links.map((link) => readPage(client.openLink(link))));
+    expect(pages.flatMap((page) => page.getTexts('h1'))).toEqual([
+      'Second',
+      'We can’t find this handover',
+      'First',
+      'Second',
+    ]);
+  });
+
   it('says that acknowledging is not authority to energise', async ({ client }) => {
     const page = await renderPage(client);
     expect(page.getTexts('form .notice')).toEqual([

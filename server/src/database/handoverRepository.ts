@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { AcknowledgementInput } from '../domain/handover.js';
 import { UPLOAD_TIMEOUT_MS } from '../domain/limits.js';
@@ -6,17 +7,35 @@ import { handovers } from './schema.js';
 
 type HandoverRow = typeof handovers.$inferSelect;
 type NewHandover = typeof handovers.$inferInsert;
+type LinkLoader = DataLoader<string, HandoverRow | undefined>;
+
+/**
+ * Merges the link lookups of one event loop iteration into one prepared query. It caches nothing,
+ * so a revocation on any instance takes effect immediately.
+ */
+function createLinkLoader(database: Database): LinkLoader {
+  const query = database
+    .select()
+    .from(handovers)
+    .where(sql`${handovers.linkTokenHash} = any(${sql.placeholder('hashes')})`)
+    .prepare('find_handovers_by_link');
+
+  return new DataLoader(
+    async (hashes) => {
+      const rows = await query.execute({ hashes });
+      const rowsByHash = new Map(rows.map((row) => [row.linkTokenHash, row]));
+      return hashes.map((hash) => rowsByHash.get(hash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+}
 
 /** Every state change is one conditional UPDATE, so PostgreSQL decides races between instances. */
 export class HandoverRepository {
-  private readonly linkQuery;
+  private readonly linkLoader: LinkLoader;
 
   constructor(private readonly database: Database) {
-    this.linkQuery = database
-      .select()
-      .from(handovers)
-      .where(eq(handovers.linkTokenHash, sql.placeholder('linkTokenHash')))
-      .prepare('find_handover_by_link');
+    this.linkLoader = createLinkLoader(database);
   }
 
   async insert(handover: NewHandover): Promise<void> {
@@ -28,9 +47,8 @@ export class HandoverRepository {
     return row;
   }
 
-  async findByLinkTokenHash(linkTokenHash: string): Promise<HandoverRow | undefined> {
-    const [row] = await this.linkQuery.execute({ linkTokenHash });
-    return row;
+  findByLinkTokenHash(linkTokenHash: string): Promise<HandoverRow | undefined> {
+    return this.linkLoader.load(linkTokenHash);
   }
 
   /** Returns false if another upload completed first or the handover is no longer active. */

@@ -10,7 +10,7 @@ import {
 import type { Decision, ResultCounts } from '../domain/handover.js';
 import { getSeverity, type Severity, type Verdict } from '../domain/verdict.js';
 
-export type Tone = 'pass' | 'fail' | 'warning' | 'primary';
+type Tone = 'pass' | 'fail' | 'warning' | 'primary';
 
 /** A state is always shown as colour, icon and word together. */
 export interface Appearance {

@@ -46,11 +46,11 @@ export const STYLESHEET_PATH = registerAsset(
 export const LOGO_PATH = registerAsset(
   'logo.svg',
   'image/svg+xml',
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">
-    <rect width="48" height="48" rx="11" fill="${LOGO_COLORS.background}"/>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">
+    <rect width="1024" height="1024" rx="230" fill="${LOGO_COLORS.background}"/>
     <g fill="none" stroke="${LOGO_COLORS.foreground}" stroke-linecap="round" stroke-linejoin="round">
-      <path stroke-width="4" d="M9 39h9v-4.4a14 14 0 1 1 12 0V39h9"/>
-      <path stroke-width="3.4" d="m18 22 4.4 4.4L30 18"/>
+      <path stroke-width="76" d="M240 786H404V706A254 254 0 1 1 620 706V786H784"/>
+      <path stroke-width="64" d="M410 486L484 560L616 416"/>
     </g>
   </svg>`,
 );

@@ -12,8 +12,7 @@ export function VerdictCard({ sheets }: { sheets: Sheet[] }): JSX.Element {
   const verdict = getOverallVerdict(sheets);
   const appearance = getVerdictAppearance(verdict);
   const counts = sumResultCounts(sheets);
-  const caption =
-    sheets.length > 1 ? `QA recommendation, worst of ${sheets.length} sheets` : 'QA recommendation';
+  const caption = sheets.length > 1 ? `Worst of ${sheets.length} sheets` : 'QA recommendation';
 
   return (
     <section class={`verdict tone-${appearance.tone}`}>
