@@ -41,9 +41,10 @@ header { align-items: flex-end; padding-bottom: 8pt; border-bottom: 2pt solid ${
 .count b { display: block; font-size: 15pt; font-weight: 700; }
 
 .field { width: 25%; padding: 0 6pt 5pt 0; }
-.field small:first-child { display: block; }
+.field > small { display: block; }
 .span-2 { width: 50%; }
 .span-4 { width: 100%; }
+.span-4 > b { font-weight: 400; }
 .chip {
   display: inline-block; padding: 0 5pt; border: 0.5pt solid; border-radius: 7pt;
   font-size: 7.5pt; line-height: 10pt; font-weight: 600;
