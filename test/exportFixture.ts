@@ -6,6 +6,11 @@ import { openStorage } from '../src/storage/storage';
 import { createTestServices } from './services/createTestServices';
 import { TEST_JPEG } from './services/testImages';
 
+// Jest runs CommonJS, where `import()` throws. Import this file before the code under test.
+jest.mock('../src/export/pdf/loadPdfModule', () => ({
+  loadPdfModule: async () => jest.requireActual('../src/export/pdf/pdfDocument'),
+}));
+
 export type ExportFixture = Awaited<ReturnType<typeof createExportFixture>>;
 
 /** Stores `sheets` with their photo files, and returns an export job over that storage. */

@@ -5,6 +5,7 @@ import { html } from '../html';
 import { formatZonedTimestamp } from '../reportText';
 import { renderPackCover, type PackReport } from '../templates/packCover';
 import { renderPackIndex } from '../templates/packIndex';
+import { loadPdfModule } from './loadPdfModule';
 import { A4_PORTRAIT } from './pageSetup';
 import type { PdfFile } from './pdfDocument';
 import { printHtml } from './printHtml';
@@ -19,7 +20,7 @@ const MAX_LAYOUT_PASSES = 3;
  * after rendering. So this renders again until the assumed page count is the real one.
  */
 async function printFrontPages(job: ExportJob, pack: PackReport): Promise<Uint8Array> {
-  const { parsePdf } = await import('./pdfDocument');
+  const { parsePdf } = await loadPdfModule();
   const cover = renderPackCover(pack, await encodeLogo(job, pack.letterhead));
   let assumedPageCount = MIN_FRONT_PAGE_COUNT;
   for (let pass = 0; pass < MAX_LAYOUT_PASSES; pass += 1) {
@@ -38,7 +39,7 @@ export async function buildPackPdf(
   pack: PackReport,
   revisionPaths: string[],
 ): Promise<PdfFile> {
-  const { appendPages, createPdf, serializePdf, stampPackPages } = await import('./pdfDocument');
+  const { appendPages, createPdf, serializePdf, stampPackPages } = await loadPdfModule();
   const pdf = await createPdf(pack.title);
   await appendPages(pdf, await printFrontPages(job, pack));
   for (const path of revisionPaths) {

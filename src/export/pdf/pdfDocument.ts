@@ -1,4 +1,4 @@
-/** The only module that imports pdf-lib. Load it with `import()`, to keep it out of start-up. */
+/** The only module that imports pdf-lib. Reach it through `loadPdfModule`. */
 import {
   colorString,
   ParseSpeeds,

@@ -8,6 +8,7 @@ import { html, type Html } from '../html';
 import { renderPhotos } from '../templates/photoSection';
 import { renderSchedule } from '../templates/schedule';
 import { renderSheetBody, type SheetReport } from '../templates/sheetBody';
+import { loadPdfModule } from './loadPdfModule';
 import { A4_LANDSCAPE, A4_PORTRAIT } from './pageSetup';
 import type { PdfFile } from './pdfDocument';
 import { printHtml } from './printHtml';
@@ -17,7 +18,7 @@ import { encodeLogo, encodePhotos, PHOTOS_PER_BATCH } from './printImages';
 export async function buildSheetPdf(job: ExportJob, report: SheetReport): Promise<PdfFile> {
   const { sheet, revision } = report;
   job.onProgress({ fraction: 0.1, message: t('handover.progress.layout') });
-  const { appendPages, createPdf, serializePdf, stampSheetPages } = await import('./pdfDocument');
+  const { appendPages, createPdf, serializePdf, stampSheetPages } = await loadPdfModule();
   const reference = t('report.shortReference', { number: sheet.number, revision });
   const pdf = await createPdf(joinParts([formatSheetTitle(sheet), reference]));
 
