@@ -4,10 +4,11 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADIUS = { sm: 6, field: 10, card: 12, header: 20, pill: 999 } as const;
 
-export const SIZE = { touchTarget: 48, button: 52, field: 56 } as const;
+export const SIZE = { touchTarget: 48, button: 52, field: 58 } as const;
 
 export const SHADOW = {
   card: '0px 1px 3px rgba(0, 0, 0, 0.1)',
+  lowerEdge: '0px 2px 2px rgba(0, 0, 0, 0.07)',
   floating: '0px 4px 12px rgba(0, 0, 0, 0.28)',
 } as const;
 
@@ -39,3 +40,6 @@ export const TYPOGRAPHY = {
 
 /** The largest system text scale for text in fixed chrome: headers, tabs and keys. */
 export const CHROME_FONT_SCALE = 1.3;
+
+/** Below this window height, large elements shrink to leave room for the rest. */
+export const COMPACT_HEIGHT = 700;

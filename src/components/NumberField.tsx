@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+
+import { formatDecimal, parseNumberField, type NumberRules } from '../domain/decimal';
+import { t } from '../i18n';
+import { TextField, type TextFieldProps } from './TextField';
+
+type SharedProps = Pick<TextFieldProps, 'label' | 'suffix' | 'autoFocus' | 'error' | 'onBlur'> & {
+  rules?: NumberRules;
+};
+
+interface NumberTextFieldProps extends SharedProps {
+  text: string;
+  onChange: (text: string) => void;
+}
+
+/** A number field for a form that holds the text itself and parses it on submit. */
+export function NumberTextField({ text, rules, error, ...props }: NumberTextFieldProps): ReactNode {
+  const parsed = parseNumberField(text, { ...rules, unit: props.suffix });
+  return (
+    <TextField
+      {...props}
+      value={text}
+      error={parsed.isValid ? error : t(`common.numberError.${parsed.error}`)}
+      inputMode={rules?.isInteger ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      isCode
+    />
+  );
+}
+
+interface NumberFieldProps extends Omit<SharedProps, 'onBlur'> {
+  value: number | null;
+  onChange: (value: number | null) => void;
+}
+
+interface Draft {
+  text: string;
+  /** What `text` was reported as. */
+  value: number | null;
+  /** The value before this edit began. */
+  initialValue: number | null;
+}
+
+/**
+ * Reports each valid value as it is typed. Invalid text shows its cause and restores the value
+ * from before the edit, so that "1,200" is not left stored as the 1.2 typed on the way to it.
+ */
+export function NumberField({ value, onChange, ...props }: NumberFieldProps): ReactNode {
+  const [lastDraft, setLastDraft] = useState<Draft | null>(null);
+  // The draft lapses when the value changes elsewhere, or when its change was not applied.
+  const draft = lastDraft?.value === value ? lastDraft : null;
+
+  function handleChange(text: string): void {
+    const initialValue = draft ? draft.initialValue : value;
+    const parsed = parseNumberField(text, { ...props.rules, unit: props.suffix });
+    const nextValue = parsed.isValid ? parsed.value : initialValue;
+    setLastDraft({ text, value: nextValue, initialValue });
+    onChange(nextValue);
+  }
+
+  return (
+    <NumberTextField
+      {...props}
+      text={draft?.text ?? (value === null ? '' : formatDecimal(value))}
+      onChange={handleChange}
+      onBlur={() => draft && setLastDraft({ ...draft, initialValue: value })}
+    />
+  );
+}
+
+interface AmountFieldProps extends Omit<SharedProps, 'onBlur'> {
+  value: number;
+  onChange: (value: number) => void;
+}
+
+/** A number field in which blank text means zero. */
+export function AmountField({ value, onChange, ...props }: AmountFieldProps): ReactNode {
+  const [isZeroTyped, setIsZeroTyped] = useState(false);
+  return (
+    <NumberField
+      {...props}
+      value={value === 0 && !isZeroTyped ? null : value}
+      onChange={(amount) => {
+        setIsZeroTyped(amount === 0);
+        onChange(amount ?? 0);
+      }}
+    />
+  );
+}

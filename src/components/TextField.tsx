@@ -1,0 +1,117 @@
+import { useState, type ReactNode } from 'react';
+import { View, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { exceedsLength, MAX_TEXT_LENGTH } from '../domain/text';
+import { t } from '../i18n';
+import { createThemedStyles } from '../theme/themedStyles';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { Text } from './Text';
+
+type InputProps = Pick<
+  TextInputProps,
+  | 'autoCapitalize'
+  | 'autoFocus'
+  | 'inputMode'
+  | 'multiline'
+  | 'onSubmitEditing'
+  | 'placeholder'
+  | 'secureTextEntry'
+  | 'selectTextOnFocus'
+  | 'submitBehavior'
+>;
+
+export interface TextFieldProps extends InputProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  onBlur?: () => void;
+  error?: string;
+  suffix?: string;
+  maxLength?: number;
+  /** For tags and reference numbers, which autocorrect would damage. */
+  isCode?: boolean;
+}
+
+/** Refuses text above `maxLength` with a message, where a native limit would cut it silently. */
+export function TextField({
+  label,
+  value,
+  onChange,
+  onBlur,
+  error,
+  suffix,
+  maxLength = MAX_TEXT_LENGTH,
+  isCode = false,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [wasTooLong, setWasTooLong] = useState(false);
+  const message = wasTooLong ? t('common.textTooLong', { maxLength }) : error;
+  const hasError = message !== undefined;
+
+  function handleChangeText(text: string): void {
+    const isTooLong = exceedsLength(text, maxLength) && text.length >= value.length;
+    setWasTooLong(isTooLong);
+    if (!isTooLong) onChange(text);
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
+        <TextInput
+          label={label}
+          aria-label={label}
+          value={value}
+          error={hasError}
+          onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          autoCorrect={!isCode}
+          autoCapitalize={isCode ? 'characters' : 'sentences'}
+          autoComplete="off"
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          style={styles.input}
+          contentStyle={inputProps.multiline && styles.multiline}
+          underlineStyle={styles.underline}
+          {...inputProps}
+        />
+        {suffix ? (
+          <Text color="neutral" style={styles.suffix}>
+            {suffix}
+          </Text>
+        ) : null}
+      </View>
+      {hasError && (
+        <Text preset="secondary" color="fail" aria-live="polite" style={styles.message}>
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: SPACING.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0px 0px 0px 1px ${colors.primary}` },
+  invalid: { borderColor: colors.fail, boxShadow: `0px 0px 0px 1px ${colors.fail}` },
+  input: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.md, backgroundColor: 'transparent' },
+  multiline: { minHeight: 104 },
+  underline: { display: 'none' },
+  suffix: { paddingRight: SPACING.md },
+  message: { paddingHorizontal: SPACING.xs },
+}));

@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
+interface DoubleTapGuard {
+  /** Pass this to the control's `disabled`. */
+  isLocked: boolean;
+  lockControl: () => void;
+}
+
+/** Locks a control briefly after a press, so that a double tap acts once. */
+export function useDoubleTapGuard(): DoubleTapGuard {
+  const [isLocked, setIsLocked] = useState(false);
+  useEffect(() => {
+    if (!isLocked) return;
+    const timer = setTimeout(() => setIsLocked(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isLocked]);
+  return { isLocked, lockControl: () => setIsLocked(true) };
+}

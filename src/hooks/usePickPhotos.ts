@@ -1,0 +1,55 @@
+import { t } from '../i18n';
+import { useDialogs } from '../providers/DialogProvider';
+import { useServices } from '../providers/ServicesProvider';
+import { isStorageLow } from '../storage/photoFiles';
+
+export type PhotoSource = 'camera' | 'library';
+
+/**
+ * Returns a function that opens the camera or the library and resolves to the picked files. Low
+ * storage and a denied permission are explained to the user, and give no files.
+ */
+export function usePickPhotos(options: {
+  allowsMultiple: boolean;
+}): (source: PhotoSource) => Promise<string[]> {
+  const { fileSystem, photoPicker, systemSettings } = useServices();
+  const { showDialog } = useDialogs();
+
+  function explainDenial(source: PhotoSource): Promise<'library' | 'settings' | null> {
+    const settings = { value: 'settings', label: t('evidence.photos.openSettings') } as const;
+    const library = { value: 'library', label: t('evidence.photos.chooseFromLibrary') } as const;
+    return showDialog<'library' | 'settings'>({
+      icon: source === 'camera' ? 'camera-off-outline' : 'image-off-outline',
+      tone: 'warning',
+      title: t(`evidence.photos.${source}Denied.title`),
+      message: t(`evidence.photos.${source}Denied.message`),
+      actions: source === 'camera' ? [library, { ...settings, variant: 'tonal' }] : [settings],
+    });
+  }
+
+  async function pickPhotos(source: PhotoSource): Promise<string[]> {
+    if (await isStorageLow(fileSystem)) {
+      await showDialog({
+        icon: 'harddisk-remove',
+        tone: 'warning',
+        title: t('evidence.photos.lowStorage.title'),
+        message: t('evidence.photos.lowStorage.message'),
+        actions: [],
+      });
+      return [];
+    }
+
+    const result =
+      source === 'camera'
+        ? await photoPicker.takePhoto()
+        : await photoPicker.pickFromLibrary(options);
+    if (result.outcome === 'picked') return result.uris;
+    if (result.outcome === 'cancelled') return [];
+
+    const choice = await explainDenial(source);
+    if (choice === 'settings') await systemSettings.openAppSettings();
+    return choice === 'library' ? pickPhotos('library') : [];
+  }
+
+  return pickPhotos;
+}

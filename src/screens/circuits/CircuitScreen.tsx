@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+
+import { Card, ListCard } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TextField } from '../../components/TextField';
+import { MAX_CIRCUIT_NUMBER_LENGTH, type Circuit } from '../../domain/circuit';
+import { updateCircuit } from '../../domain/circuitEdits';
+import { getSupersededIds } from '../../domain/readingResult';
+import { getSequence } from '../../domain/readingSequence';
+import { useReadingContext } from '../../hooks/useCreationContext';
+import { t } from '../../i18n';
+import type { EditorScreenProps } from '../../navigation/routes';
+import { useEditorActions, useSheet } from '../../providers/EditorProvider';
+import { EditorSubScreen } from '../editor/EditorSubScreen';
+import { AddReadingButton } from '../readings/AddReadingButton';
+import { ReadingRow } from '../readings/ReadingRow';
+import { CircuitDesignFields } from './CircuitDesignFields';
+import { CircuitMenu } from './CircuitMenu';
+
+export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'>): ReactNode {
+  const { circuitId } = route.params;
+  const sheet = useSheet();
+  const { editSheet } = useEditorActions();
+  const context = useReadingContext();
+
+  const index = sheet.circuits.findIndex(({ id }) => id === circuitId);
+  const circuit = sheet.circuits[index];
+  const nextCircuit = sheet.circuits[index + 1];
+  if (!circuit) return null;
+  const readings = getSequence(sheet, circuitId);
+  const supersededIds = getSupersededIds(readings);
+
+  function changeCircuit(changes: Partial<Circuit>): void {
+    editSheet((current) => updateCircuit(current, circuitId, changes, context));
+  }
+
+  const nextAction = nextCircuit && {
+  label: t('circuits.next'),
+  onPress: () => navigation.setParams({ circuitId: nextCircuit.id }),
+};
+  return (
+    <EditorSubScreen
+      key={circuitId}
+      title={t('terms.circuitNumber', { number: circuit.number })}
+      subtitle={t('circuits.position', { position: index + 1, total: sheet.circuits.length })}
+      actions={<CircuitMenu circuitId={circuitId} isFirst={index === 0} isLast={!nextCircuit} />}
+      nextAction={nextAction}
+    >
+      <Card>
+        <TextField
+          label={t('circuits.description')}
+          value={circuit.description}
+          onChange={(description) => changeCircuit({ description })}
+        />
+        <TextField
+          label={t('circuits.number')}
+          isCode
+          maxLength={MAX_CIRCUIT_NUMBER_LENGTH}
+          value={circuit.number}
+          onChange={(number) => changeCircuit({ number })}
+        />
+      </Card>
+      <ListCard>
+        <SwitchRow
+          title={t('terms.spare')}
+          subtitle={t('circuits.spareHint')}
+          value={circuit.isSpare}
+          onChange={(isSpare) => changeCircuit({ isSpare })}
+        />
+      </ListCard>
+      <Section title={t('terms.section.Readings')}>
+        {readings.length > 0 && (
+          <ListCard>
+            {readings.map((reading) => (
+              <ReadingRow
+                key={reading.id}
+                reading={reading}
+                isSuperseded={supersededIds.has(reading.id)}
+              />
+            ))}
+          </ListCard>
+        )}
+        <AddReadingButton circuitId={circuitId} />
+      </Section>
+      <CircuitDesignFields design={circuit} onChange={changeCircuit} />
+    </EditorSubScreen>
+  );
+}

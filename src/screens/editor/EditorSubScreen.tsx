@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Layout';
+import { t } from '../../i18n';
+import { formatSheetTitle } from '../../i18n/formatSheet';
+import { useEditorNavigation } from '../../navigation/routes';
+import { useEditorState } from '../../providers/EditorProvider';
+import { StackScreen, type StackScreenProps } from '../shared/StackScreen';
+import { SaveFailedBanner } from './SaveFailedBanner';
+
+interface EditorSubScreenProps extends Omit<StackScreenProps, 'banner'> {
+  /** Moves on to the next item of the same list. It stands beside Done. */
+  nextAction?: { label: string; onPress: () => void };
+}
+
+/** A screen above the editor's tabs. By default it names the sheet and ends with Done. */
+export function EditorSubScreen({ nextAction, ...props }: EditorSubScreenProps): ReactNode {
+  const navigation = useEditorNavigation();
+  const sheetTitle = useEditorState((state) => formatSheetTitle(state.sheet));
+  const footer = (
+    <Columns>
+      {nextAction && <Button {...nextAction} variant="tonal" />}
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+    </Columns>
+  );
+  return (
+    <StackScreen subtitle={sheetTitle} banner={<SaveFailedBanner />} footer={footer} {...props} />
+  );
+}

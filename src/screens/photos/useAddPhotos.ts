@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { usePickPhotos, type PhotoSource } from '../../hooks/usePickPhotos';
+import { t } from '../../i18n';
+import { useEditorActions, useEditorState } from '../../providers/EditorProvider';
+import { useSettingsActions } from '../../providers/SettingsProvider';
+import { useShowToast } from '../../providers/ToastProvider';
+import { useImportPhotos, type ImportProgress } from './useImportPhotos';
+
+export interface PhotoAdder {
+  progress: ImportProgress | null;
+  addPhotos: (source: PhotoSource) => void;
+}
+
+/** Picks photos for the open sheet. With `defectId` it picks one and links it to that defect. */
+export function useAddPhotos(defectId: string | null): PhotoAdder {
+  const sheetId = useEditorState((state) => state.sheet.id);
+  const { flushEdits } = useEditorActions();
+  const { updateSettings, flushSettings } = useSettingsActions();
+  const pickPhotos = usePickPhotos({ allowsMultiple: defectId === null });
+  const { progress, importPhotos } = useImportPhotos();
+  const isNew = useEditorState((state) => state.saveStatus === 'new');
+  const showToast = useShowToast();
+  const isRunning = useRef(false);
+
+  const { mutate } = useMutation({
+    async mutationFn(source: PhotoSource) {
+      // Android can kill the app behind the camera, so everything is stored first.
+      if (!(await flushEdits())) {
+        showToast(t('evidence.photos.saveFirst'));
+        return;
+      }
+      updateSettings({ pendingPhoto: { sheetId: isNew ? null : sheetId, defectId } });
+      await flushSettings();
+      await importPhotos(await pickPhotos(source), defectId);
+    },
+    onError: () => showToast(t('common.actionFailed')),
+    onSettled() {
+      updateSettings({ pendingPhoto: null });
+      isRunning.current = false;
+    },
+  });
+
+  function addPhotos(source: PhotoSource): void {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    mutate(source);
+  }
+
+  return { progress, addPhotos };
+}

@@ -1,0 +1,98 @@
+import { memo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Key } from '../../domain/keypad';
+import { t } from '../../i18n';
+import { createThemedStyles } from '../../theme/themedStyles';
+import { COMPACT_HEIGHT, RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import type { ReadingEntry } from './useReadingEntry';
+
+const KEY_COLUMNS: Key[][] = [
+  ['1', '4', '7', 'comparator'],
+  ['2', '5', '8', '0'],
+  ['3', '6', '9', '.'],
+];
+
+const KEY_LABELS: Partial<Record<Key, string>> = {
+  '.': t('readings.entry.keys.point'),
+  comparator: t('readings.entry.keys.comparator'),
+  backspace: t('readings.entry.keys.backspace'),
+};
+
+interface KeypadProps {
+  isRcd: boolean;
+  nextLabel: string;
+  entry: ReadingEntry;
+}
+
+/** System number pads lack ">", "<" and "OL", and their keys are too small for gloves. */
+export const Keypad = memo(function Keypad({ isRcd, nextLabel, entry }: KeypadProps): ReactNode {
+  const styles = useStyles();
+  const keyHeight = useWindowDimensions().height < COMPACT_HEIGHT ? SIZE.touchTarget : 62;
+
+  function renderKey(key: Key): ReactNode {
+    const isFunction = key.length > 1;
+    return (
+      <Touchable
+        key={key}
+        label={KEY_LABELS[key] ?? key}
+        onPress={() => entry.pressKey(key)}
+        onLongPress={key === 'backspace' ? () => entry.pressKey('clear') : undefined}
+        style={[styles.key, { height: keyHeight }, isFunction && styles.functionKey]}
+      >
+        {key === 'backspace' ? (
+          <Icon name="backspace-outline" size={26} color="primary" />
+        ) : (
+          <Text
+            preset="strong"
+            color={isFunction ? 'primary' : 'text'}
+            allowFontScaling={false}
+            style={key !== 'No trip' && styles.symbol}
+          >
+            {key === 'comparator' ? '> <' : key}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.keypad}>
+      {KEY_COLUMNS.map((keys) => (
+        <View key={keys[0]} style={styles.column}>
+          {keys.map(renderKey)}
+        </View>
+      ))}
+      <View style={styles.column}>
+        {renderKey('backspace')}
+        {renderKey(isRcd ? 'No trip' : 'OL')}
+        <Touchable
+          label={nextLabel}
+          onPress={entry.advanceReading}
+          style={[styles.key, styles.nextKey]}
+        >
+          <Text preset="cardTitle" color="onPrimary" allowFontScaling={false}>
+            {nextLabel}
+          </Text>
+        </Touchable>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  keypad: { flexDirection: 'row', gap: SPACING.sm },
+  column: { flex: 1, gap: SPACING.sm },
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.tint.neutral,
+  },
+  functionKey: { backgroundColor: colors.tint.primary },
+  nextKey: { flex: 1, backgroundColor: colors.primary },
+  symbol: { fontSize: 24, lineHeight: 30 },
+}));

@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import type { Reading } from '../../domain/reading';
+import { findRetest } from '../../domain/readingEdits';
+import { getResult } from '../../domain/readingResult';
+import { findNextReading, findRepeatableValue, getSequence } from '../../domain/readingSequence';
+import { findRow } from '../../domain/rows';
+import { isBlank, joinParts } from '../../domain/text';
+import { t } from '../../i18n';
+import { formatReadingValue } from '../../i18n/formatReading';
+import { formatSheetTitle } from '../../i18n/formatSheet';
+import { useEditorNavigation, type EditorScreenProps } from '../../navigation/routes';
+import { useSheet } from '../../providers/EditorProvider';
+import { EditorSubScreen } from '../editor/EditorSubScreen';
+import { ConductorChips } from './ConductorChips';
+import { Keypad } from './Keypad';
+import { PolarityButtons } from './PolarityButtons';
+import { ReadingActions } from './ReadingActions';
+import { ReadingMenu } from './ReadingMenu';
+import { TestSettingsCard } from './TestSettingsCard';
+import { useReadingEntry } from './useReadingEntry';
+import { ValueCard } from './ValueCard';
+
+export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNode {
+  const { readingId, circuitId } = route.params;
+  const sheet = useSheet();
+  const entry = useReadingEntry(readingId, circuitId);
+  const [keyboardReadingId, setKeyboardReadingId] = useState<string | null>(null);
+
+  const reading = findRow(sheet.readings, readingId);
+  if (!reading) return null;
+  const retest = findRetest(sheet, readingId);
+  if (retest) return <RetestedReading reading={reading} retest={retest} />;
+
+  const sequence = getSequence(sheet, circuitId);
+  const goesDownBoard = reading.circuitId !== null && circuitId === undefined;
+const counted = goesDownBoard ? sequence.filter(({ kind }) => kind === reading.kind) : sequence;
+const position = { position: counted.indexOf(reading) + 1, total: counted.length };
+  const nextLabel = t(findNextReading(sequence, readingId) ? 'readings.entry.next' : 'common.done');
+  const failedReading = findRow(sheet.readings, reading.retestOfId);
+
+  const footer = (
+    <>
+      <ReadingActions
+        reading={reading}
+        repeatableValue={findRepeatableValue(sheet, reading)}
+        entry={entry}
+      />
+      {reading.kind === 'polarity' ? (
+        <PolarityButtons value={reading.passFail} nextLabel={nextLabel} entry={entry} />
+      ) : (
+        <Keypad isRcd={reading.kind === 'rcdTrip'} nextLabel={nextLabel} entry={entry} />
+      )}
+    </>
+  );
+  return (
+    <EditorSubScreen
+      title={t(`terms.readingKind.${reading.kind}`)}
+      subtitle={joinParts([t('readings.entry.position', position), formatSheetTitle(sheet)])}
+      backKind="close"
+      actions={
+        <ReadingMenu reading={reading} onUseKeyboard={() => setKeyboardReadingId(readingId)} />
+      }
+      footer={footer}
+    >
+      {!failedReading && (
+        <ConductorChips key={readingId} reading={reading} equipmentType={sheet.equipmentType} />
+      )}
+      <ValueCard reading={reading} entry={entry} usesKeyboard={keyboardReadingId === readingId} />
+      {reading.kind !== 'polarity' && <TestSettingsCard reading={reading} kind={reading.kind} />}
+      {failedReading && (
+        <Notice
+          tone="primary"
+          message={t('readings.entry.retestOf', { value: formatReadingValue(failedReading) })}
+        />
+      )}
+      {!isBlank(reading.note) && <Notice tone="neutral" message={reading.note} />}
+    </EditorSubScreen>
+  );
+}
+
+
+
+/** A failed reading that has a retest can be looked at, but not changed. */
+function RetestedReading({ reading, retest }: { reading: Reading; retest: Reading }): ReactNode {
+  const navigation = useEditorNavigation();
+  const isSuperseded = getResult(retest) !== 'notTested';
+  return (
+    <EditorSubScreen
+      title={t(`terms.readingKind.${reading.kind}`)}
+      backKind="close"
+      footer={
+        <Button
+          label={t('readings.entry.openRetest')}
+          onPress={() => navigation.setParams({ readingId: retest.id })}
+        />
+      }
+    >
+      <ValueCard reading={reading} />
+      <Notice
+        tone={isSuperseded ? 'primary' : 'warning'}
+        title={t(isSuperseded ? 'readings.entry.superseded' : 'readings.entry.awaitingRetest')}
+        message={t('readings.entry.keptOnRecord')}
+      />
+    </EditorSubScreen>
+  );
+}

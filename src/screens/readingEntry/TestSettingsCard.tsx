@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { ChoiceGroup, type Choice } from '../../components/ChoiceGroup';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { RCD_MULTIPLES } from '../../domain/rcdLimit';
+import { TEST_VOLTAGES_V, UNIT_BY_KIND } from '../../domain/reading';
+import type { MeasuredKind, Reading } from '../../domain/reading';
+import { setRcdMultiple, setTestVoltage } from '../../domain/readingEdits';
+import { t } from '../../i18n';
+import {
+  formatLimitBasis,
+  formatPassLimit,
+  formatRcdMultiple,
+  formatTestSetting,
+} from '../../i18n/formatReading';
+import { useEditorNavigation } from '../../navigation/routes';
+import { useEditorActions } from '../../providers/EditorProvider';
+import { SIZE, SPACING } from '../../theme/tokens';
+
+const VOLTAGE_CHOICES: Choice<number | 'other'>[] = TEST_VOLTAGES_V.map((value) => ({
+  value,
+  label: `${value} V`,
+}));
+const MULTIPLE_CHOICES = RCD_MULTIPLES.map((value) => ({ value, label: formatRcdMultiple(value) }));
+
+interface TestSettingsCardProps {
+  reading: Reading;
+  kind: MeasuredKind;
+}
+
+/** The limit with its basis, and the tester's setting. */
+export function TestSettingsCard({ reading, kind }: TestSettingsCardProps): ReactNode {
+  const navigation = useEditorNavigation();
+  const { editSheet } = useEditorActions();
+  const readingId = reading.id;
+  const limit = formatPassLimit(reading.passLimit, UNIT_BY_KIND[kind]);
+  const basis = formatLimitBasis(reading);
+  const isLimitEditable = reading.passLimit?.limitType !== 'noTrip';
+  const isUsualVoltage = VOLTAGE_CHOICES.some(({ value }) => value === reading.testVoltageV);
+  const otherVoltageLabel = (!isUsualVoltage && formatTestSetting(reading)) || t('common.other');
+
+  function chooseVoltage(voltage: number | 'other'): void {
+    if (voltage === 'other') {
+      navigation.navigate('ReadingDetails', { readingId, focusedField: 'testVoltage' });
+    } else {
+      editSheet((sheet) => setTestVoltage(sheet, readingId, voltage));
+    }
+  }
+
+  const hasChoices = kind === 'insulationResistance' || kind === 'rcdTrip';
+  return (
+    <Card style={[styles.card, !hasChoices && styles.limitOnly]}>
+      <Touchable
+        label={t('readings.entry.editLimit', { limit, basis })}
+        disabled={!isLimitEditable}
+        onPress={() => navigation.navigate('ReadingLimit', { readingId })}
+        style={styles.limit}
+      >
+        <Text preset="secondary" color="neutral" fillsRow>
+          {`${t('readings.entry.limit')} `}
+          <Text preset="label" color={reading.passLimit ? 'primary' : 'warning'}>
+            {limit}
+          </Text>
+          {` (${basis})`}
+        </Text>
+        {isLimitEditable && <Icon name="pencil-outline" size={20} color="primary" />}
+      </Touchable>
+      {kind === 'insulationResistance' && (
+        <ChoiceGroup
+          label={t('readings.entry.testVoltage')}
+          choices={[...VOLTAGE_CHOICES, { value: 'other', label: otherVoltageLabel }]}
+          minChoiceWidth={56}
+          value={isUsualVoltage ? reading.testVoltageV : 'other'}
+          onChange={chooseVoltage}
+        />
+      )}
+      {kind === 'rcdTrip' && (
+        <ChoiceGroup
+          label={t('readings.entry.testCurrent')}
+          // A retest repeats the test that failed.
+          choices={MULTIPLE_CHOICES.filter(
+            ({ value }) => reading.retestOfId === null || value === reading.rcdMultiple,
+          )}
+          minChoiceWidth={56}
+          value={reading.rcdMultiple}
+          onChange={(multiple) => editSheet((sheet) => setRcdMultiple(sheet, readingId, multiple))}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, gap: 0 },
+  limitOnly: { paddingBottom: 0 },
+  limit: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+
+import { applyKey, type Key } from '../../domain/keypad';
+import { setReadingValue, type ReadingValue } from '../../domain/readingEdits';
+import { getResult } from '../../domain/readingResult';
+import { findNextReading, getSequence } from '../../domain/readingSequence';
+import { findRow } from '../../domain/rows';
+import { t } from '../../i18n';
+import { useEditorNavigation } from '../../navigation/routes';
+import { useEditorStore } from '../../providers/EditorProvider';
+import { useServices } from '../../providers/ServicesProvider';
+import { useShowToast } from '../../providers/ToastProvider';
+
+const FEEDBACK_BY_RESULT = { pass: 'success', fail: 'error', notTested: 'selection' } as const;
+
+export interface ReadingEntry {
+  pressKey: (key: Key) => void;
+  setValue: (value: ReadingValue) => void;
+  setValueAndAdvance: (value: ReadingValue) => void;
+  /** Moves to the next untested reading, or closes the screen if there is none. */
+  advanceReading: () => void;
+}
+
+/** The handlers read the store when called, so they stay the same objects while the user types. */
+export function useReadingEntry(readingId: string, circuitId: string | undefined): ReadingEntry {
+  const navigation = useEditorNavigation();
+  const store = useEditorStore();
+  const { haptics } = useServices();
+  const showToast = useShowToast();
+
+  return useMemo((): ReadingEntry => {
+    const { editSheet } = store.getState().actions;
+
+    function advanceReading(): void {
+      const sequence = getSequence(store.getState().sheet, circuitId);
+      const current = findRow(sequence, readingId);
+      const next = findNextReading(sequence, readingId);
+      if (current) haptics.playFeedback(FEEDBACK_BY_RESULT[getResult(current)]);
+      if (!next) {
+        if (navigation.isFocused()) navigation.goBack();
+        return;
+      }
+      navigation.setParams({ readingId: next.id });
+      // The fitter has to turn the tester's dial before the next value.
+      if (next.kind !== current?.kind) {
+        showToast(
+          t('readings.entry.nextKind', { kind: t(`readings.kindInSentence.${next.kind}`) }),
+        );
+      }
+    }
+
+    return {
+      advanceReading,
+      setValue: (value) => editSheet((sheet) => setReadingValue(sheet, readingId, value)),
+      setValueAndAdvance: (value) =>
+        editSheet((sheet) => setReadingValue(sheet, readingId, value), advanceReading),
+      pressKey(key) {
+        haptics.playFeedback('selection');
+        editSheet((sheet) => {
+          const valueText = applyKey(findRow(sheet.readings, readingId)?.valueText ?? '', key);
+          return setReadingValue(sheet, readingId, { valueText });
+        });
+      },
+    };
+  }, [circuitId, haptics, navigation, readingId, showToast, store]);
+}

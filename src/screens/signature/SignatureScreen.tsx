@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import type { Signature, SignatureRole } from '../../domain/signature';
+import { isBlank } from '../../domain/text';
+import { createTimestamp } from '../../domain/time';
+import { t } from '../../i18n';
+import { formatTimestamp } from '../../i18n/formatValues';
+import { useEditorNavigation, type EditorScreenProps } from '../../navigation/routes';
+import { useDialogs } from '../../providers/DialogProvider';
+import { useEditorActions, useSheet } from '../../providers/EditorProvider';
+import { useServices } from '../../providers/ServicesProvider';
+import { EditorSubScreen } from '../editor/EditorSubScreen';
+import { SignatureDrawing, SignaturePad } from './SignaturePad';
+
+function formatTitle(role: SignatureRole): string {
+  return t('qa.signatures.screenTitle', { role: t(`terms.signatureRole.${role}`) });
+}
+
+export function SignatureScreen({ route }: EditorScreenProps<'Signature'>): ReactNode {
+  const { role } = route.params;
+  const { signatures, technician, reviewer } = useSheet();
+  const signature = signatures.find((candidate) => candidate.role === role);
+  if (signature) return <SignatureDetails signature={signature} />;
+  return <SignatureForm role={role} suggestedName={{ technician, reviewer, witness: '' }[role]} />;
+}
+
+interface SignatureFormProps {
+  role: SignatureRole;
+  suggestedName: string;
+}
+
+function SignatureForm({ role, suggestedName }: SignatureFormProps): ReactNode {
+  const navigation = useEditorNavigation();
+  const { createId } = useServices().cryptography;
+  const { signSheet } = useEditorActions();
+  const [name, setName] = useState(suggestedName);
+  const [pathData, setPathData] = useState('');
+  const [showsErrors, setShowsErrors] = useState(false);
+  const hasStroke = pathData.includes('L');
+
+  function submitSignature(): void {
+    setShowsErrors(true);
+    if (isBlank(name) || !hasStroke) return;
+    navigation.goBack();
+    signSheet({ id: createId(), role, name: name.trim(), signedAt: createTimestamp(), pathData });
+  }
+
+  const footer = (
+    <Columns>
+      <Button label={t('qa.signatures.clear')} variant="tonal" onPress={() => setPathData('')} />
+      <Button label={t('qa.signatures.sign')} icon="draw" onPress={submitSignature} />
+    </Columns>
+  );
+  return (
+    <EditorSubScreen title={formatTitle(role)} backKind="close" footer={footer}>
+      <Card>
+        <TextField
+          label={t('qa.signatures.name')}
+          autoCapitalize="words"
+          value={name}
+          error={showsErrors && isBlank(name) ? t('qa.signatures.missingName') : undefined}
+          onChange={setName}
+        />
+        <SignaturePad
+          pathData={pathData}
+          onDraw={(command) => setPathData((current) => current + command)}
+        />
+        {showsErrors && !hasStroke && (
+          <Text preset="secondary" color="fail" aria-live="polite">
+            {t('qa.signatures.missingStrokes')}
+          </Text>
+        )}
+      </Card>
+    </EditorSubScreen>
+  );
+}
+
+function SignatureDetails({ signature }: { signature: Signature }): ReactNode {
+  const { removeSignature } = useEditorActions();
+  const { confirmAction } = useDialogs();
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('qa.signatures.confirmRemoval'),
+      message: t('common.cannotUndo'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) removeSignature(signature.role);
+  }
+
+  return (
+    <EditorSubScreen title={formatTitle(signature.role)}>
+      <Card>
+        <SignatureDrawing pathData={signature.pathData} />
+        <Text preset="strong">{signature.name}</Text>
+        <Text color="neutral">{formatTimestamp(signature.signedAt)}</Text>
+      </Card>
+      <Button
+        label={t('qa.signatures.remove')}
+        variant="dangerTonal"
+        onPress={() => void confirmRemoval()}
+      />
+    </EditorSubScreen>
+  );
+}
