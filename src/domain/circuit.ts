@@ -23,6 +23,7 @@ export const DEFAULT_CIRCUIT_DESIGN: CircuitDesign = {
 };
 
 export const MAX_CIRCUITS_PER_ADD = 200;
+export const MAX_CIRCUIT_NUMBER_LENGTH = 12;
 
 /** Returns the number after the highest one that ends a circuit's number. */
 export function getNextCircuitNumber(circuits: Circuit[]): number {

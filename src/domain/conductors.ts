@@ -1,7 +1,8 @@
 import type { ReadingKind } from './reading';
 import type { EquipmentType } from './sheet';
 
-export type PhaseCount = 1 | 3;
+export const PHASE_COUNTS = [1, 3] as const;
+export type PhaseCount = (typeof PHASE_COUNTS)[number];
 
 /** A healthy linked motor reads near zero between phases, so windings are tested to earth only. */
 export const WINDING_CONDUCTORS = ['U–E', 'V–E', 'W–E'];

@@ -20,6 +20,8 @@ export interface NumberRules {
   isRequired?: boolean;
   isInteger?: boolean;
   isPositive?: boolean;
+  /** A unit or currency symbol that may be typed before or after the number: "230 V", "$90". */
+  unit?: string;
 }
 
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
@@ -39,6 +41,15 @@ export function parseDecimal(text: string): ParseResult<Big, DecimalError> {
   return { isValid: true, value: new Big(digits.replace(',', '.')) };
 }
 
+function removeUnit(text: string, unit: string): string {
+  const lowerText = text.trim().toLowerCase();
+  const lowerUnit = unit.trim().toLowerCase();
+  // "mΩ" and "MΩ" differ only by case, so that unit must match exactly.
+  if (lowerUnit === '' || (unit === 'MΩ' && !text.includes('M'))) return text;
+  if (lowerText.endsWith(lowerUnit)) return lowerText.slice(0, -lowerUnit.length);
+  return lowerText.startsWith(lowerUnit) ? lowerText.slice(lowerUnit.length) : text;
+}
+
 /** Parses the text of a number field. Blank text is null unless `rules` require a value. */
 export function parseNumberField(
   text: string,
@@ -49,7 +60,7 @@ export function parseNumberField(
       ? { isValid: false, error: 'required' }
       : { isValid: true, value: null };
   }
-  const decimal = parseDecimal(text);
+  const decimal = parseDecimal(removeUnit(text, rules.unit ?? ''));
   if (!decimal.isValid) return decimal;
 
   const value = decimal.value.toNumber();

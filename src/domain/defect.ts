@@ -1,3 +1,6 @@
+import { applyChanges, findRow, upsertRow } from './rows';
+import type { Sheet } from './sheet';
+
 export const SEVERITIES = ['minor', 'major', 'critical'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
@@ -19,4 +22,10 @@ export function createDefect(id: string): Defect {
 
 export function getOpenDefects(defects: Defect[]): Defect[] {
   return defects.filter((defect) => defect.status === 'open');
+}
+
+/** Creates the defect if the sheet has none with `defectId`, so an untouched form adds nothing. */
+export function updateDefect(sheet: Sheet, defectId: string, changes: Partial<Defect>): Sheet {
+  const defect = findRow(sheet.defects, defectId) ?? createDefect(defectId);
+  return applyChanges(sheet, { defects: upsertRow(sheet.defects, { ...defect, ...changes }) });
 }

@@ -1,3 +1,4 @@
+import { updateDefect } from './defect';
 import { applyChanges, mapRows, removeRow } from './rows';
 import type { Sheet } from './sheet';
 import type { Timestamp } from './time';
@@ -14,10 +15,8 @@ export interface Photo {
 
 /** Appends `photo`, and links it to the defect with `defectId` if one is given. */
 export function addPhoto(sheet: Sheet, photo: Photo, defectId: string | null): Sheet {
-  const defects = mapRows(sheet.defects, (defect) =>
-    defect.id === defectId ? { ...defect, photoId: photo.id } : defect,
-  );
-  return { ...sheet, photos: [...sheet.photos, photo], defects };
+  const edited = { ...sheet, photos: [...sheet.photos, photo] };
+  return defectId === null ? edited : updateDefect(edited, defectId, { photoId: photo.id });
 }
 
 /** Removes a photo and the links to it. */

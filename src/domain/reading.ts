@@ -23,7 +23,8 @@ export const UNIT_BY_KIND: Record<MeasuredKind, Unit> = {
   rcdTrip: 'ms',
 };
 
-export type PassFail = 'pass' | 'fail';
+export const PASS_FAIL = ['pass', 'fail'] as const;
+export type PassFail = (typeof PASS_FAIL)[number];
 
 /** Where a reading's limit came from, or why it has none. */
 export type LimitBasis =

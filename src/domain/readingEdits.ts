@@ -2,14 +2,13 @@ import type { Threshold } from './measurement';
 import type { RcdMultiple } from './rcdLimit';
 import {
   createReading,
-  hasValue,
   type DefaultLimits,
   type PassFail,
   type PlannedTest,
   type Reading,
 } from './reading';
 import { applyLimit, deriveLimit } from './readingLimit';
-import { getResult } from './readingResult';
+import { assessReading, getResult } from './readingResult';
 import { applyChanges, findRow, mapRows, removeRow, type CreateId } from './rows';
 import type { Sheet } from './sheet';
 import { isBlank } from './text';
@@ -19,6 +18,8 @@ export interface ReadingContext {
   limits: DefaultLimits;
   createId: CreateId;
 }
+
+export type ReadingValue = { valueText: string } | { passFail: PassFail };
 
 export function findRetest(sheet: Sheet, readingId: string): Reading | undefined {
   return sheet.readings.find((reading) => reading.retestOfId === readingId);
@@ -39,11 +40,7 @@ export function addReadings(sheet: Sheet, tests: PlannedTest[], context: Reading
 }
 
 /** Sets the text or the polarity, and clears the other. A changed value clears the override. */
-export function setReadingValue(
-  sheet: Sheet,
-  readingId: string,
-  value: { valueText: string } | { passFail: PassFail },
-): Sheet {
+export function setReadingValue(sheet: Sheet, readingId: string, value: ReadingValue): Sheet {
   const edited = editReading(sheet, readingId, (reading) => {
     const changed = applyChanges(reading, { valueText: '', passFail: null, ...value });
     return changed === reading ? reading : { ...changed, overrideResult: null };
@@ -100,14 +97,20 @@ export function setReadingNote(sheet: Sheet, readingId: string, note: string): S
   );
 }
 
-/** An override needs a value to apply to and a reason in the note. Null removes it. */
+/** A test that was not done has no result to override. */
+export function canOverride(reading: Reading): boolean {
+  const { verdict } = assessReading(reading);
+  return verdict !== 'empty' && verdict !== 'skipped';
+}
+
+/** An override needs a reason in the note. Null removes it. */
 export function setOverride(
   sheet: Sheet,
   readingId: string,
   overrideResult: PassFail | null,
 ): Sheet {
   return editReading(sheet, readingId, (reading) => {
-    const isAllowed = overrideResult === null || (hasValue(reading) && !isBlank(reading.note));
+    const isAllowed = overrideResult === null || (canOverride(reading) && !isBlank(reading.note));
     return isAllowed ? applyChanges(reading, { overrideResult }) : reading;
   });
 }

@@ -45,10 +45,13 @@ function deriveInsulationLimit(reading: Reading, sheet: Sheet): LimitFields {
   return getDefaultLimit(reading);
 }
 
-/** A named device never falls back to the default limit, which could pass what the device fails. */
-function deriveEarthLoopLimit(reading: Reading, protection: Protection, sheet: Sheet): LimitFields {
+/**
+ * Returns the earth loop limit of the device, or null if none is named. A named device never falls
+ * back to the default limit, which could pass what the device fails.
+ */
+export function deriveDeviceLimit(protection: Protection, sheet: Sheet): LimitFields | null {
   const { deviceType, ratingA, earthLoopLimitOhms } = protection;
-  if (deviceType === null) return getDefaultLimit(reading);
+  if (deviceType === null) return null;
   if (deviceType === 'other') {
     return {
       passLimit:
@@ -83,7 +86,7 @@ export function deriveLimit(reading: Reading, sheet: Sheet): LimitFields {
     case 'insulationResistance':
       return deriveInsulationLimit(reading, sheet);
     case 'earthLoop':
-      return deriveEarthLoopLimit(reading, protection, sheet);
+      return deriveDeviceLimit(protection, sheet) ?? getDefaultLimit(reading);
     case 'rcdTrip':
       return deriveRcdLimit(reading, protection);
     case 'continuity':

@@ -40,3 +40,7 @@ export function upsertRow<Item extends Row>(rows: Item[], row: Item): Item[] {
 export function removeRow<Item extends Row>(rows: Item[], id: string): Item[] {
   return findRow(rows, id) ? rows.filter((row) => row.id !== id) : rows;
 }
+
+export function insertAt<Item>(items: Item[], index: number, item: Item): Item[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}

@@ -19,7 +19,8 @@ export interface Company {
 
 /** Where a photo belongs, recorded before the camera opens in case Android kills the app. */
 export interface PendingPhoto {
-  sheetId: string;
+  /** Null for a new sheet that has no row yet. */
+  sheetId: string | null;
   defectId: string | null;
 }
 

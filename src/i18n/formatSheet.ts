@@ -1,3 +1,4 @@
+import type { AcceptRefusal } from '../domain/qa';
 import type { Blocker } from '../domain/readiness';
 import type { ResultCounts } from '../domain/readingResult';
 import type { Sheet } from '../domain/sheet';
@@ -39,4 +40,14 @@ export function formatBlocker(blocker: Blocker, sheet: Sheet): string {
     default:
       return t(`terms.blocker.${blocker.type}`);
   }
+}
+
+/** "1 reading failed and 2 critical defects are open" */
+export function formatAcceptRefusal(refusal: AcceptRefusal): string {
+  const { failedReadingCount, criticalDefectCount } = refusal;
+  const reasons = [
+    failedReadingCount > 0 && t('qa.refusal.failedReadings', { count: failedReadingCount }),
+    criticalDefectCount > 0 && t('qa.refusal.criticalDefects', { count: criticalDefectCount }),
+  ];
+  return joinParts(reasons, t('qa.refusal.separator'));
 }

@@ -6,6 +6,7 @@ import type { Services } from '../services/services';
 import { DIRECTORIES, type Storage } from './storage';
 
 const PHOTO_ENCODING: JpegOptions = { maxEdgePixels: 1600, quality: 0.8 };
+const LOGO_EDGE_PIXELS = 400;
 const MIN_FREE_BYTE_COUNT = 50 * 1024 * 1024;
 
 export async function isStorageLow(fileSystem: FileSystem): Promise<boolean> {
@@ -25,4 +26,19 @@ export async function storePhotoFile(
   await storage.documents.importFile(uri, fileUri);
   await fileSystem.deleteTemporaryFile(sourceUri);
   return { id, fileUri, caption: '', takenAt: createTimestamp(), width, height };
+}
+
+/** Stores a scaled PNG copy of a picked image, deletes the original and returns the new path. */
+export async function storeLogoFile(
+  { cryptography, fileSystem, imageProcessor }: Services,
+  storage: Storage,
+  sourceUri: string,
+): Promise<string> {
+  const { uri } = await imageProcessor.encodePngFile(sourceUri, {
+    maxEdgePixels: LOGO_EDGE_PIXELS,
+  });
+  const path = `${DIRECTORIES.logos}/${cryptography.createId()}.png`;
+  await storage.documents.importFile(uri, path);
+  await fileSystem.deleteTemporaryFile(sourceUri);
+  return path;
 }

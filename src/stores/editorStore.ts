@@ -26,8 +26,10 @@ export interface EditorOptions {
 export interface EditorActions {
   /**
    * The one path for every change of content. A draft changes at once; any other sheet changes
-   * only after the user confirms. `onApplied` runs unless the user cancels.
+   * only after the user confirms. Resolves to false if the user cancels.
    */
+  requestEdit: (edit: SheetEdit) => Promise<boolean>;
+  /** `requestEdit` for event handlers. `onApplied` runs unless the user cancels. */
   editSheet: (edit: SheetEdit, onApplied?: () => void) => void;
   updateFields: (changes: Partial<Sheet>) => void;
   markReady: () => void;
@@ -38,6 +40,8 @@ export interface EditorActions {
   /** Like `flushEdits`, but also stores a new sheet that has no edit yet. */
   persistSheet: () => Promise<boolean>;
   discardUnsavedEdits: () => void;
+  /** Keeps the editor open until `task`, which will edit the sheet, has settled. */
+  trackTask: <Result>(task: Promise<Result>) => Promise<Result>;
   /** Reads the sheet again after an export changed its status. */
   reloadSheet: () => Promise<void>;
 }
@@ -45,6 +49,7 @@ export interface EditorActions {
 export interface EditorState {
   sheet: Sheet;
   saveStatus: SaveStatus | 'new';
+  pendingTaskCount: number;
   actions: EditorActions;
 }
 
@@ -76,27 +81,28 @@ export function createEditorStore(options: EditorOptions): EditorStore {
       if (acceptRefusal) options.onAcceptWithdrawn(acceptRefusal);
     }
 
-    function editSheet(edit: SheetEdit, onApplied?: () => void): void {
+    async function requestEdit(edit: SheetEdit): Promise<boolean> {
       const { sheet } = get();
-      const edited = edit(sheet);
-      if (edited === sheet) {
-        onApplied?.();
-      } else if (sheet.status === 'draft') {
-        commitEdit(edited);
-        onApplied?.();
-      } else {
-        void options.confirmReturnToDraft(sheet).then((isConfirmed) => {
-          if (!isConfirmed) return;
-          commitEdit(edit(get().sheet));
-          onApplied?.();
-        });
+      let edited = edit(sheet);
+      if (edited === sheet) return true;
+      if (sheet.status !== 'draft') {
+        if (!(await options.confirmReturnToDraft(sheet))) return false;
+        edited = edit(get().sheet);
       }
+      commitEdit(edited);
+      return true;
+    }
+
+    function editSheet(edit: SheetEdit, onApplied?: () => void): void {
+      void requestEdit(edit).then((isApplied) => isApplied && onApplied?.());
     }
 
     return {
       sheet: options.sheet,
       saveStatus: options.isNew ? 'new' : 'saved',
+      pendingTaskCount: 0,
       actions: {
+        requestEdit,
         editSheet,
         updateFields: (changes) => editSheet((sheet) => applyChanges(sheet, changes)),
         markReady: () => commitSheet(markReady(get().sheet)),
@@ -108,6 +114,10 @@ export function createEditorStore(options: EditorOptions): EditorStore {
           return autosave.flush();
         },
         discardUnsavedEdits: autosave.discard,
+        trackTask(task) {
+          set({ pendingTaskCount: get().pendingTaskCount + 1 });
+          return task.finally(() => set({ pendingTaskCount: get().pendingTaskCount - 1 }));
+        },
         async reloadSheet() {
           const { sheet } = get();
           const stored = await database.read((orm) => loadSheet(orm, sheet.id));

@@ -7,6 +7,11 @@ import { createAutosave, type SaveStatus } from './autosave';
 
 export interface SettingsActions {
   updateSettings: (changes: Partial<Settings>) => void;
+  /** Changes one setting, starting from its value at the time of the call. */
+  editSetting: <Key extends keyof Settings>(
+    key: Key,
+    edit: (value: Settings[Key]) => Settings[Key],
+  ) => void;
   /** Resolves to whether every change is stored. */
   flushSettings: () => Promise<boolean>;
   /** Reads the settings again after they were deleted or restored. */
@@ -45,6 +50,10 @@ export async function loadSettingsStore(
           const settings = { ...get().settings, ...changes };
           autosave.enqueue(settings);
           set({ settings });
+        },
+        editSetting(key, edit) {
+          const { settings, actions } = get();
+          actions.updateSettings({ [key]: edit(settings[key]) });
         },
         flushSettings: autosave.flush,
         async reloadSettings() {

@@ -13,7 +13,9 @@ export const common = {
   add: 'Add',
   delete: 'Delete',
   remove: 'Remove',
+  removeItem: 'Remove {{name}}',
   undo: 'Undo',
+  cannotUndo: "This can't be undone.",
   retry: 'Retry',
   tryAgain: 'Try again',
   yes: 'Yes',
@@ -26,7 +28,6 @@ export const common = {
   today: 'Today {{time}}',
   actionFailed: "That didn't work. Try again.",
   saveStatus: { saved: 'Saved', saving: 'Saving', failed: 'Not saved' },
-  saveFailed: 'Your latest changes are only on screen. Free up some storage and keep Megohm open.',
   textTooLong: 'Too long. Keep it to {{maxLength}} characters.',
   numberError: {
     notANumber: 'Enter a number, such as 0.25',

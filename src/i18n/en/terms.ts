@@ -2,6 +2,7 @@
 export const terms = {
   untitledSheet: 'Untitled sheet',
   incomplete: 'Incomplete',
+  provisional: 'Provisional: {{recommendation}}',
   overridden: 'Overridden',
   superseded: 'Superseded',
   retest: 'Retest',
@@ -83,7 +84,8 @@ export const terms = {
   rcdType: { general: 'General', selective: 'Selective', typeI: 'Type I' },
   rcdName: '{{type}} RCD',
   otherDevice: 'Other device',
-  phaseCount: { 1: 'Single-phase', 3: 'Three-phase' },
+  phaseCount1: 'Single-phase',
+  phaseCount3: 'Three-phase',
   severity: { minor: 'Minor', major: 'Major', critical: 'Critical' },
   defectStatus: { open: 'Open', rectified: 'Rectified' },
   labelStatus: {

@@ -27,7 +27,10 @@ export function CircuitCard({ circuit, readings }: CircuitCardProps): ReactNode 
   const styles = useStyles();
   const navigation = useEditorNavigation();
   const description = circuit.description.trim();
-  const design = joinParts([circuit.phaseCount === 3 && '3Ø', formatProtection(circuit.protection)]);
+  const design = joinParts([
+    circuit.phaseCount === 3 && '3Ø',
+    formatProtection(circuit.protection),
+  ]);
 
   return (
     <Card style={styles.card}>

@@ -13,7 +13,7 @@ const CABLE_SIZES_MM2 = [1, 1.5, 2.5, 4, 6, 10, 16, 25];
 
 const PHASE_CHOICES = PHASE_COUNTS.map((value) => ({
   value,
-  label: t(`terms.phaseCount.${value}`),
+  label: t(`terms.phaseCount${value}`),
 }));
 
 interface CircuitDesignFieldsProps {

@@ -36,9 +36,9 @@ export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'
   }
 
   const nextAction = nextCircuit && {
-  label: t('circuits.next'),
-  onPress: () => navigation.setParams({ circuitId: nextCircuit.id }),
-};
+    label: t('circuits.next'),
+    onPress: () => navigation.setParams({ circuitId: nextCircuit.id }),
+  };
   return (
     <EditorSubScreen
       key={circuitId}

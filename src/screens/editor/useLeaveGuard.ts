@@ -13,8 +13,8 @@ export function useLeaveGuard(store: EditorStore): void {
   const navigation = useRootNavigation();
   const { showDialog } = useDialogs();
   const showToast = useShowToast();
-const hasSaveFailed = useStore(store, (state) => state.saveStatus === 'failed');
-const hasPendingTask = useStore(store, (state) => state.pendingTaskCount > 0);
+  const hasSaveFailed = useStore(store, (state) => state.saveStatus === 'failed');
+  const hasPendingTask = useStore(store, (state) => state.pendingTaskCount > 0);
 
   const leaveAfterSave = useCallback(
     async (action: NavigationAction): Promise<void> => {
@@ -41,16 +41,16 @@ const hasPendingTask = useStore(store, (state) => state.pendingTaskCount > 0);
 
   // This also stops the iOS back swipe, but it renders the navigator whenever its flag changes.
   usePreventRemove(hasSaveFailed || hasPendingTask, ({ data }) => {
-  if (hasPendingTask) showToast(t('editor.stillAddingPhotos'));
-  else void leaveAfterSave(data.action);
-});
+    if (hasPendingTask) showToast(t('editor.stillAddingPhotos'));
+    else void leaveAfterSave(data.action);
+  });
 
   // So a write in progress, which follows every key press, is awaited through the plain event.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
         const { saveStatus, pendingTaskCount } = store.getState();
-if (saveStatus !== 'saving' || pendingTaskCount > 0) return;
+        if (saveStatus !== 'saving' || pendingTaskCount > 0) return;
         event.preventDefault();
         void leaveAfterSave(event.data.action);
       }),

@@ -31,7 +31,7 @@ export function ConductorChips({ reading, equipmentType }: ConductorChipsProps):
   const { editSheet } = useEditorActions();
   const showUndoToast = useUndoToast();
   const choices = listConductorChoices(reading.kind, equipmentType);
-const group = findChoiceGroup(choices, reading.conductor);
+  const group = findChoiceGroup(choices, reading.conductor);
   const isListed = group.includes(reading.conductor) || isBlank(reading.conductor);
 
   function setConductor(conductor: string, onApplied?: () => void): void {

@@ -36,8 +36,8 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
 
   const sequence = getSequence(sheet, circuitId);
   const goesDownBoard = reading.circuitId !== null && circuitId === undefined;
-const counted = goesDownBoard ? sequence.filter(({ kind }) => kind === reading.kind) : sequence;
-const position = { position: counted.indexOf(reading) + 1, total: counted.length };
+  const counted = goesDownBoard ? sequence.filter(({ kind }) => kind === reading.kind) : sequence;
+  const position = { position: counted.indexOf(reading) + 1, total: counted.length };
   const nextLabel = t(findNextReading(sequence, readingId) ? 'readings.entry.next' : 'common.done');
   const failedReading = findRow(sheet.readings, reading.retestOfId);
 
@@ -80,8 +80,6 @@ const position = { position: counted.indexOf(reading) + 1, total: counted.length
     </EditorSubScreen>
   );
 }
-
-
 
 /** A failed reading that has a retest can be looked at, but not changed. */
 function RetestedReading({ reading, retest }: { reading: Reading; retest: Reading }): ReactNode {

@@ -39,7 +39,7 @@ export function StandardTestsCard({ sheet }: { sheet: Sheet }): ReactNode {
         {PHASE_COUNTS.map((phaseCount) => (
           <Button
             key={phaseCount}
-            label={t(`terms.phaseCount.${phaseCount}`)}
+            label={t(`terms.phaseCount${phaseCount}`)}
             variant="tonal"
             onPress={() => addStandardTests(phaseCount)}
           />

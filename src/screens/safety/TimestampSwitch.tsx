@@ -40,7 +40,8 @@ export function TimestampSwitch({ field, offText, ...props }: TimestampSwitchPro
     }
     editSheet(
       (sheet) => ({ ...sheet, [field]: null }),
-      () => showUndoToast(t('editor.safety.timeCleared'), () => updateFields({ [field]: timestamp })),
+      () =>
+        showUndoToast(t('editor.safety.timeCleared'), () => updateFields({ [field]: timestamp })),
     );
   }
 

@@ -36,7 +36,10 @@ export function CompanyScreen(): ReactNode {
         />
       </Card>
       <Section title={t('settings.company.logo')}>
-        <LogoCard logoPath={company.logoPath} onChange={(logoPath) => updateCompany({ logoPath })} />
+        <LogoCard
+          logoPath={company.logoPath}
+          onChange={(logoPath) => updateCompany({ logoPath })}
+        />
       </Section>
       <Section title={t('settings.company.technician')} hint={t('settings.company.licenceHint')}>
         <Card>

@@ -14,10 +14,17 @@ interface StoredImageProps {
   path: string;
   label: string;
   contentFit?: ImageContentFit;
+  /** Decodes the image at its full size. */
+  isZoomable?: boolean;
 }
 
 /** Fills its parent with an image, downscaled to fit, or with a placeholder if it cannot be read. */
-export function StoredImage({ path, label, contentFit = 'cover' }: StoredImageProps): ReactNode {
+export function StoredImage({
+  path,
+  label,
+  contentFit = 'cover',
+  isZoomable = false,
+}: StoredImageProps): ReactNode {
   const styles = useStyles();
   const uri = useFileUri(path);
   const [unreadablePath, setUnreadablePath] = useState<string | null>(null);
@@ -39,6 +46,7 @@ export function StoredImage({ path, label, contentFit = 'cover' }: StoredImagePr
       alt={label}
       accessibilityLabel={label}
       contentFit={contentFit}
+      allowDownscaling={!isZoomable}
       recyclingKey={path}
       // A disk cache would keep a copy after the photo is deleted.
       cachePolicy="memory"
