@@ -1,0 +1,66 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { App } from '../src/App';
+import type { Section } from '../src/domain/sections';
+import { DEFAULT_SETTINGS, type Settings } from '../src/domain/settings';
+import type { Sheet } from '../src/domain/sheet';
+import { saveSettings } from '../src/storage/settingsRepository';
+import { saveSheet } from '../src/storage/sheetRepository';
+import { openStorage } from '../src/storage/storage';
+import { createTestServices, type TestServices } from './services/createTestServices';
+
+interface AppOptions {
+  services?: TestServices;
+  sheets?: Sheet[];
+  settings?: Partial<Settings>;
+}
+
+const user = userEvent.setup();
+
+/** Stores `sheets` and `settings`, with the disclaimer accepted, and launches the whole app. */
+export async function renderApp({
+  services = createTestServices(),
+  sheets = [],
+  settings,
+}: AppOptions = {}): Promise<TestServices> {
+  const { database } = await openStorage(services);
+  await database.write(async (orm) => {
+    const changed = { ...DEFAULT_SETTINGS, disclaimerAccepted: true, ...settings };
+    await saveSettings(orm, DEFAULT_SETTINGS, changed);
+    for (const sheet of sheets) await saveSheet(orm, null, sheet);
+  });
+  await database.close();
+
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+  return services;
+}
+
+/** Launches the app with one sheet, and opens it on `section`. */
+export async function renderEditor(
+  sheet: Sheet,
+  section: Section,
+  options: Omit<AppOptions, 'sheets'> = {},
+): Promise<TestServices> {
+  const services = await renderApp({ ...options, sheets: [sheet] });
+  await pressButton(/, (Draft|Ready|Exported),/);
+  await openTab(section);
+  return services;
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await user.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export function openTab(section: Section) {
+  return pressControl('tab', new RegExp(`^${section}`));
+}
+
+/** Replaces the text of a field. */
+export async function fillField(label: string, text: string) {
+  await user.paste(await screen.findByLabelText(label), text);
+}
