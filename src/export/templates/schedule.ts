@@ -20,7 +20,7 @@ import { MAX_LABEL_LENGTH } from './readingSections';
 import { renderTables, type Column, type TableMetrics, type TableRow } from './table';
 
 /** One table fills most of a landscape page. */
-const METRICS: TableMetrics = { charactersPerLine: 240, linesPerTable: 47 };
+const METRICS: TableMetrics = { charactersPerLine: 240, linesPerTable: 45 };
 const MAX_TITLE_LENGTH = 80;
 
 const WIDTH_PERCENT_BY_KIND: Record<ReadingKind, number> = {
@@ -109,7 +109,7 @@ export function renderSchedule(sheet: Sheet): Html {
   const subject = truncateText(joinParts([formatSheetTitle(sheet), sheet.site]), MAX_TITLE_LENGTH);
   const legend = html`<p class="lead"><small>${t('report.schedule.legend')}</small></p>`;
   const sections = renderTables(COLUMNS, rows, METRICS).map((table) =>
-    renderSection(`${t('report.section.schedule')}: ${subject}`, [[table, legend]]),
+    renderSection(`${t('report.section.schedule')}: ${subject}`, [[legend, table]]),
   );
   return html`<div class="schedule">${sections}</div>`;
 }

@@ -58,8 +58,8 @@ tbody { border-bottom: 0.5pt solid ${COLORS.border}; }
 .remark td { padding: 0 5pt 4pt 14pt; font-size: 8pt; }
 
 .schedule h2 { padding-top: 0; }
-.schedule table { font-size: 8pt; line-height: 9.5pt; margin-bottom: 3pt; }
-.schedule small { font-size: 7pt; line-height: 8pt; }
+.schedule table { font-size: 7.5pt; line-height: 9.5pt; margin-bottom: 10pt; }
+.schedule small { font-size: 6.5pt; line-height: 8pt; }
 .schedule th, .schedule td { padding: 2pt 3pt; border: 0.5pt solid ${COLORS.border}; }
 .schedule .chip { padding: 0 4pt; font-size: 7.5pt; line-height: 9pt; }
 .schedule tr:first-child td:first-child { font-weight: 600; }
