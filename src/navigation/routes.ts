@@ -1,5 +1,8 @@
-import { useNavigation, type CompositeNavigationProp } from '@react-navigation/native';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  useNavigation,
+  type CompositeNavigationProp,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,

@@ -24,6 +24,8 @@ function createOrm(connection: SqlConnection): Orm {
       // For `get`, Drizzle expects the row itself, or undefined, which its type does not allow.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // The proxy driver reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }
