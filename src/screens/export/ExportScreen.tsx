@@ -1,8 +1,75 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import type { Handover } from '../../domain/handover';
+import { listBlockers } from '../../domain/readiness';
+import { issueRevision } from '../../export/issueRevision';
+import { useRevisions } from '../../hooks/useHandovers';
+import { useIssueHandover } from '../../hooks/useIssueHandover';
+import { useShareHandover } from '../../hooks/useShareExports';
 import { t } from '../../i18n';
-import { StackScreen } from '../shared/StackScreen';
+import type { EditorScreenProps } from '../../navigation/routes';
+import { useEditorActions, useSheet } from '../../providers/EditorProvider';
+import { useShowToast } from '../../providers/ToastProvider';
+import { EditorSubScreen } from '../editor/EditorSubScreen';
+import { ExportFooter } from './ExportFooter';
+import { ExportOptions } from './ExportOptions';
+import { OutcomeCard } from './OutcomeCard';
+import { RevisionsSection } from './RevisionsSection';
+import { SummarySection } from './SummarySection';
 
-export function ExportScreen(): ReactNode {
-  return <StackScreen title={t('editor.export')} />;
+export function ExportScreen({ navigation }: EditorScreenProps<'Export'>): ReactNode {
+  const sheet = useSheet();
+  const { persistSheet, reloadSheet } = useEditorActions();
+  const showToast = useShowToast();
+  const sharing = useShareHandover();
+  const latestRevision = useRevisions(sheet.id).data?.[0];
+  const blockerCount = listBlockers(sheet).length;
+
+  const issuer = useIssueHandover(async (job) => {
+    if (!(await persistSheet())) throw new Error(`Sheet ${sheet.id} has unsaved edits`);
+    const handover = await issueRevision(job, sheet.id);
+    await reloadSheet();
+    return handover;
+  });
+
+  function shareRevision(handover: Handover): void {
+    const outcome = handover.id === latestRevision?.id ? 'unchanged' : 'issued';
+    showToast(t(`handover.export.${outcome}`, { revision: String(handover.revision) }));
+    sharing.mutate(handover);
+  }
+
+  return (
+    <EditorSubScreen
+      title={t('editor.export')}
+      footer={
+        <ExportFooter issuer={issuer}>
+          <Button
+            label={t('handover.createPdf')}
+            icon="file-pdf-box"
+            isBusy={sharing.isPending}
+            onPress={() => issuer.startExport(shareRevision)}
+          />
+        </ExportFooter>
+      }
+    >
+      <OutcomeCard sheet={sheet} />
+      {blockerCount > 0 && (
+        <ListCard>
+          <ListRow
+            icon="format-list-checks"
+            tone="warning"
+            title={t('handover.export.showMissing')}
+            subtitle={t('handover.export.incomplete', { count: blockerCount })}
+            onPress={() => navigation.popTo('Tabs', { screen: 'QA' })}
+          />
+        </ListCard>
+      )}
+      <SummarySection sheet={sheet} />
+      <ExportOptions loadSheets={async () => [sheet]} onCostsChange={issuer.cancelExport} />
+      <RevisionsSection sheetId={sheet.id} />
+    </EditorSubScreen>
+  );
 }

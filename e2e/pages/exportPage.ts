@@ -1,0 +1,30 @@
+import { downloadPdf } from '../support/pdf';
+import { expect } from '../support/test';
+import { AppPage } from './appPage';
+
+/** The Export, Handover pack and Handover log screens. */
+export class ExportPage extends AppPage {
+  /** Opens Export from the editor's header. */
+  async openFromEditor() {
+    await this.getButton('Export').first().tap();
+  }
+
+  getLogEntry(name: RegExp) {
+    return this.getControl('group', name);
+  }
+
+  createPdf() {
+    return downloadPdf(this.page, () => this.tapButton('Create PDF'));
+  }
+
+  shareAgain(entryName: RegExp) {
+    const button = this.getLogEntry(entryName).getByRole('button', { name: 'Share again' });
+    return downloadPdf(this.page, () => button.tap());
+  }
+
+  async copySummary() {
+    await this.tapButton('Copy');
+    await expect(this.getText('Summary copied')).toBeVisible();
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+}

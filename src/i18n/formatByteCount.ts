@@ -1,0 +1,5 @@
+/** "240 kB" or "12.5 MB" */
+export function formatByteCount(byteCount: number): string {
+  const kilobytes = Math.ceil(byteCount / 1000);
+  return kilobytes < 1000 ? `${kilobytes} kB` : `${(kilobytes / 1000).toFixed(1)} MB`;
+}

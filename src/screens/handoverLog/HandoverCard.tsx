@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/IconDisc';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { Handover } from '../../domain/handover';
+import { joinParts } from '../../domain/text';
+import { useShareHandover } from '../../hooks/useShareExports';
+import { t } from '../../i18n';
+import { formatByteCount } from '../../i18n/formatByteCount';
+import { formatTimestamp } from '../../i18n/formatValues';
+import { SPACING } from '../../theme/tokens';
+import { HandoverMenu, type HandoverProps } from './HandoverMenu';
+import { PackOutcomeRow, SheetOutcomeRow } from './Outcomes';
+
+const CHECKSUM_PREFIX_LENGTH = 8;
+
+function formatReference({ revision, sheets }: Handover): string {
+  return revision === null
+    ? joinParts([t('handover.card.pack'), t('report.pack.sheetCount', { count: sheets.length })])
+    : joinParts([t('handover.card.revision', { revision }), sheets[0]?.number]);
+}
+
+/** One entry of the handover log: a revision or a pack. */
+export function HandoverCard({ handover, onDeleted }: HandoverProps): ReactNode {
+  const sharing = useShareHandover();
+  const sheet = handover.sheets.find(({ id }) => id === handover.sheetId);
+  const reference = formatReference(handover);
+  const issueLine = t('report.issued', { time: formatTimestamp(handover.issuedAt) });
+  const fileDetails = joinParts([
+    t('handover.card.pageCount', { count: handover.pageCount }),
+    formatByteCount(handover.byteCount),
+    t('handover.card.shortChecksum', { prefix: handover.sha256.slice(0, CHECKSUM_PREFIX_LENGTH) }),
+  ]);
+
+  return (
+    <Card role="group" aria-label={joinParts([handover.title, reference])}>
+      <Row style={styles.heading}>
+        <IconDisc icon={sheet ? 'file-document-outline' : 'file-document-multiple-outline'} />
+        <View style={styles.titles}>
+          <Text preset="cardTitle" numberOfLines={2}>
+            {handover.title}
+          </Text>
+          <Text preset="secondary" color="neutral">
+            {reference}
+          </Text>
+        </View>
+        <HandoverMenu handover={handover} onDeleted={onDeleted} />
+      </Row>
+      {sheet ? <SheetOutcomeRow sheet={sheet} /> : <PackOutcomeRow sheets={handover.sheets} />}
+      <View>
+        {handover.site !== '' && <Text numberOfLines={1}>{handover.site}</Text>}
+        <Text preset="secondary" color="neutral">
+          {issueLine}
+        </Text>
+        <Text preset="secondary" color="neutral">
+          {fileDetails}
+        </Text>
+      </View>
+      <Button
+        label={t('handover.card.shareAgain')}
+        icon="share-variant-outline"
+        variant="tonal"
+        isBusy={sharing.isPending}
+        onPress={() => sharing.mutate(handover)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.md, marginRight: -SPACING.md },
+  titles: { flex: 1, marginRight: -SPACING.md },
+});

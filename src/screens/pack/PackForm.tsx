@@ -1,0 +1,91 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Stack } from '../../components/Layout';
+import { Section } from '../../components/Section';
+import { TextField } from '../../components/TextField';
+import { findCommonSite, MAX_PACK_TITLE_LENGTH, type Handover } from '../../domain/handover';
+import type { Sheet } from '../../domain/sheet';
+import type { SheetSummary } from '../../domain/sheetSummary';
+import { issuePack } from '../../export/issuePack';
+import { useIssueHandover } from '../../hooks/useIssueHandover';
+import { useShareHandover } from '../../hooks/useShareExports';
+import { t } from '../../i18n';
+import { useStorage } from '../../providers/StorageProvider';
+import { loadSheet } from '../../storage/sheetRepository';
+import { ExportFooter } from '../export/ExportFooter';
+import { ExportOptions } from '../export/ExportOptions';
+import { CardList } from '../handoverLog/CardList';
+import { HandoverCard } from '../handoverLog/HandoverCard';
+import { StackScreen } from '../shared/StackScreen';
+import { IncompleteNotice } from './IncompleteNotice';
+import { PackSheetCard } from './PackSheetCard';
+
+/** `sheets` are in page order. */
+export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
+  const { database } = useStorage();
+  const listRef = useRef<FlashListRef<SheetSummary>>(null);
+  const [title, setTitle] = useState(() => findCommonSite(sheets) || t('report.pack.title'));
+  const [issuedPack, setIssuedPack] = useState<Handover | null>(null);
+  const sheetIds = sheets.map((sheet) => sheet.id);
+  const issuer = useIssueHandover((job) => issuePack(job, { title, sheetIds }));
+  const sharing = useShareHandover();
+
+  function sharePack(pack: Handover): void {
+    setIssuedPack(pack);
+    listRef.current?.scrollToOffset({ offset: 0 });
+    sharing.mutate(pack);
+  }
+
+  function loadSheets(): Promise<Sheet[]> {
+    return Promise.all(sheetIds.map((id) => database.read((orm) => loadSheet(orm, id))));
+  }
+
+  const listHeader = (
+    <Stack>
+      {issuedPack && (
+        <Section title={t('handover.pack.issued')}>
+          <HandoverCard handover={issuedPack} onDeleted={() => setIssuedPack(null)} />
+        </Section>
+      )}
+      <Card>
+        <TextField
+          label={t('handover.pack.titleField')}
+          value={title}
+          maxLength={MAX_PACK_TITLE_LENGTH}
+          onChange={setTitle}
+        />
+      </Card>
+      <IncompleteNotice sheets={sheets} />
+      <ExportOptions loadSheets={loadSheets} onCostsChange={issuer.cancelExport} />
+      <Section title={t('handover.pack.sheets')} />
+    </Stack>
+  );
+
+  return (
+    <StackScreen
+      title={t('report.pack.title')}
+      subtitle={t('report.pack.sheetCount', { count: sheets.length })}
+      isScrollable={false}
+      footer={
+        <ExportFooter issuer={issuer}>
+          <Button
+            label={t('handover.createPdf')}
+            icon="file-pdf-box"
+            isBusy={sharing.isPending}
+            onPress={() => issuer.startExport(sharePack)}
+          />
+        </ExportFooter>
+      }
+    >
+      <CardList
+        ref={listRef}
+        data={sheets}
+        renderCard={(sheet) => <PackSheetCard sheet={sheet} />}
+        ListHeaderComponent={listHeader}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import type { SheetSummary } from '../../domain/sheetSummary';
+import { joinParts } from '../../domain/text';
+import { formatSheetTitle } from '../../i18n/formatSheet';
+import { formatDate } from '../../i18n/formatValues';
+import { SheetOutcomeRow } from '../handoverLog/Outcomes';
+
+export function PackSheetCard({ sheet }: { sheet: SheetSummary }): ReactNode {
+  return (
+    <Card>
+      <View>
+        <Text preset="strong" numberOfLines={2}>
+          {formatSheetTitle(sheet)}
+        </Text>
+        <Text preset="secondary" color="neutral" numberOfLines={2}>
+          {joinParts([sheet.site, formatDate(sheet.testDate)])}
+        </Text>
+      </View>
+      <SheetOutcomeRow sheet={sheet} />
+    </Card>
+  );
+}
