@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
 import { connectDevServer } from './connectDevServer';
+import { loadSamples } from './samples/loadSamples';
 import { applySimulations } from './services/applySimulations';
 import { createPreviewServices } from './services/createPreviewServices';
 import { acquireTabLock } from './shell/acquireTabLock';
@@ -16,6 +17,7 @@ async function startPreview(): Promise<void> {
 
   const services = createPreviewServices();
   if (__DEV__) await connectDevServer(services);
+  if (parameters.get('samples') === '1') await loadSamples(services);
 
   const simulationNames = parameters.getAll('simulate').flatMap((value) => value.split(','));
   const simulatedServices = applySimulations(services, simulationNames);
