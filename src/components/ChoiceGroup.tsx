@@ -107,6 +107,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: RADIUS.field,
   },
-  refused: { borderStyle: 'dashed' },
+  refused: { borderStyle: 'dashed', borderColor: colors.outline, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1, fontSize: 15 },
 }));

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 
 import { createThemedStyles } from '../theme/themedStyles';
@@ -61,7 +61,7 @@ export function SelectField<Value extends string>({
         scrollViewProps={{ scrollEnabled: false }}
         dropDownDirection="BOTTOM"
         maxHeight={options.length * SIZE.touchTarget * 2}
-        closeOnBackPressed
+        closeOnBackPressed={Platform.OS === 'android'}
         zIndex={0}
         props={{
           role: 'button',

@@ -5,7 +5,7 @@ import { TextInput } from 'react-native-paper';
 import { exceedsLength, MAX_TEXT_LENGTH } from '../domain/text';
 import { t } from '../i18n';
 import { createThemedStyles } from '../theme/themedStyles';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { Text } from './Text';
 
 type InputProps = Pick<
@@ -29,6 +29,8 @@ export interface TextFieldProps extends InputProps {
   error?: string;
   suffix?: string;
   maxLength?: number;
+  /** The least number of lines that a multiline field shows. */
+  lineCount?: number;
   /** For tags and reference numbers, which autocorrect would damage. */
   isCode?: boolean;
 }
@@ -42,6 +44,7 @@ export function TextField({
   error,
   suffix,
   maxLength = MAX_TEXT_LENGTH,
+  lineCount = 3,
   isCode = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -78,7 +81,11 @@ export function TextField({
           autoComplete="off"
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
           style={styles.input}
-          contentStyle={inputProps.multiline && styles.multiline}
+          contentStyle={
+            inputProps.multiline && {
+              minHeight: SIZE.field + (lineCount - 1) * TYPOGRAPHY.body.lineHeight,
+            }
+          }
           underlineStyle={styles.underline}
           {...inputProps}
         />
@@ -110,7 +117,6 @@ const useStyles = createThemedStyles((colors) => ({
   focused: { borderColor: colors.primary, boxShadow: `0px 0px 0px 1px ${colors.primary}` },
   invalid: { borderColor: colors.fail, boxShadow: `0px 0px 0px 1px ${colors.fail}` },
   input: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.md, backgroundColor: 'transparent' },
-  multiline: { minHeight: 104 },
   underline: { display: 'none' },
   suffix: { paddingRight: SPACING.md },
   message: { paddingHorizontal: SPACING.xs },

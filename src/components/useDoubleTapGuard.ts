@@ -8,9 +8,12 @@ interface DoubleTapGuard {
   lockControl: () => void;
 }
 
-/** Locks a control briefly after a press, so that a double tap acts once. */
-export function useDoubleTapGuard(): DoubleTapGuard {
-  const [isLocked, setIsLocked] = useState(false);
+/**
+ * Locks a control briefly after a press, so that a double tap acts once. With `startsLocked` it
+ * also ignores the second half of the double tap that made it appear.
+ */
+export function useDoubleTapGuard({ startsLocked = false } = {}): DoubleTapGuard {
+  const [isLocked, setIsLocked] = useState(startsLocked);
   useEffect(() => {
     if (!isLocked) return;
     const timer = setTimeout(() => setIsLocked(false), DOUBLE_TAP_INTERVAL_MS);

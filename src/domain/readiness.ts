@@ -68,6 +68,11 @@ export function isIncomplete(sheet: Sheet): boolean {
   return listBlockers(sheet).length > 0;
 }
 
+/** True for a Ready or Exported sheet with no blockers. Only such a sheet can be signed. */
+export function isReadyForHandover(sheet: Sheet): boolean {
+  return sheet.status !== 'draft' && !isIncomplete(sheet);
+}
+
 /** Returns `sheet` unchanged unless it is a draft with no blockers. */
 export function markReady(sheet: Sheet): Sheet {
   return sheet.status === 'draft' && !isIncomplete(sheet) ? { ...sheet, status: 'ready' } : sheet;

@@ -1,4 +1,4 @@
-import { isIncomplete } from './readiness';
+import { isReadyForHandover } from './readiness';
 import type { Sheet } from './sheet';
 import type { Timestamp } from './time';
 
@@ -17,17 +17,13 @@ export interface Signature {
   pathData: string;
 }
 
-export function canSign(sheet: Sheet): boolean {
-  return sheet.status !== 'draft' && !isIncomplete(sheet);
-}
-
 export function removeSignature(sheet: Sheet, role: SignatureRole): Sheet {
   return { ...sheet, signatures: sheet.signatures.filter((signature) => signature.role !== role) };
 }
 
 /** Adds or replaces the signature of one role. The status stays as it is. */
 export function signSheet(sheet: Sheet, signature: Signature): Sheet {
-  if (!canSign(sheet)) return sheet;
+  if (!isReadyForHandover(sheet)) return sheet;
   const { signatures } = removeSignature(sheet, signature.role);
   return { ...sheet, signatures: [...signatures, signature] };
 }

@@ -7,8 +7,9 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { countAnswers } from '../../domain/qa';
+import { isReadyForHandover } from '../../domain/readiness';
 import { countIsolationSteps } from '../../domain/safety';
-import { getSectionState, SECTIONS } from '../../domain/sections';
+import { getSectionState, SECTIONS, type Section } from '../../domain/sections';
 import { joinParts } from '../../domain/text';
 import { t } from '../../i18n';
 import { formatSheetTitle } from '../../i18n/formatSheet';
@@ -29,8 +30,14 @@ export function EditorHeader(): ReactNode {
     itemCount: sheet.qaItems.length,
   });
 
+  // Defects, photos and an estimate are optional, so a ready sheet is complete without them.
+  const isReady = isReadyForHandover(sheet);
+  const isFilled = (section: Section): boolean =>
+    isReady || getSectionState(sheet, section).isComplete;
+
   return (
     <>
+      {' '}
       <Header
         title={isNew ? t('editor.newSheet') : formatSheetTitle(sheet)}
         subtitle={joinParts([t(`terms.status.${sheet.status}`), sheet.site])}
@@ -46,10 +53,7 @@ export function EditorHeader(): ReactNode {
       >
         <View style={styles.segments}>
           {SECTIONS.map((section) => (
-            <View
-              key={section}
-              style={[styles.segment, getSectionState(sheet, section).isComplete && styles.filled]}
-            />
+            <View key={section} style={[styles.segment, isFilled(section) && styles.filled]} />
           ))}
         </View>
         <Row style={styles.statusLine}>

@@ -5,9 +5,8 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { listBlockers, type Blocker } from '../../domain/readiness';
+import { isReadyForHandover, listBlockers, type Blocker } from '../../domain/readiness';
 import { SECTION_BY_BLOCKER } from '../../domain/sections';
-import { canSign } from '../../domain/signature';
 import { useScrollTargets } from '../../hooks/useScrollTargets';
 import { t } from '../../i18n';
 import { useEditorNavigation } from '../../navigation/routes';
@@ -67,7 +66,7 @@ export function QaTab(): ReactNode {
           <BlockerList sheet={sheet} blockers={blockers} onPress={jumpToBlocker} />
         </View>
       )}
-      {canSign(sheet) ? (
+      {isReadyForHandover(sheet) ? (
         <>
           <Notice tone="pass" title={t('qa.ready.title')} message={t('qa.ready.message')} />
           <SignatureList signatures={sheet.signatures} />

@@ -15,6 +15,7 @@ const CHIP_COUNT = 3;
 
 /** Returns the group of choices, such as the three phases to earth, that holds `conductor`. */
 function findChoiceGroup(choices: string[], conductor: string): string[] {
+  if (choices.length < CHIP_COUNT * 2) return choices;
   const index = Math.max(0, choices.indexOf(conductor));
   const start = index - (index % CHIP_COUNT);
   return choices.slice(start, start + CHIP_COUNT);

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import type { Key } from '../../domain/keypad';
 import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme/themedStyles';
@@ -33,12 +34,16 @@ export const Keypad = memo(function Keypad({ isRcd, nextLabel, entry }: KeypadPr
   const styles = useStyles();
   const keyHeight = useWindowDimensions().height < COMPACT_HEIGHT ? SIZE.touchTarget : 62;
 
+  // A double tap on a list row must not append a digit to the reading that it opens.
+  const { isLocked } = useDoubleTapGuard({ startsLocked: true });
+
   function renderKey(key: Key): ReactNode {
     const isFunction = key.length > 1;
     return (
       <Touchable
         key={key}
         label={KEY_LABELS[key] ?? key}
+        disabled={isLocked}
         onPress={() => entry.pressKey(key)}
         onLongPress={key === 'backspace' ? () => entry.pressKey('clear') : undefined}
         style={[styles.key, { height: keyHeight }, isFunction && styles.functionKey]}
@@ -52,7 +57,7 @@ export const Keypad = memo(function Keypad({ isRcd, nextLabel, entry }: KeypadPr
             allowFontScaling={false}
             style={key !== 'No trip' && styles.symbol}
           >
-            {key === 'comparator' ? '> <' : key}
+            {key === 'comparator' ? '> / <' : key}
           </Text>
         )}
       </Touchable>

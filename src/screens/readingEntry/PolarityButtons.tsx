@@ -24,7 +24,7 @@ interface PolarityButtonsProps {
 export function PolarityButtons({ value, nextLabel, entry }: PolarityButtonsProps): ReactNode {
   const colors = useColors();
   // Without this, a double tap would pass the next circuit untested.
-  const { isLocked, lockControl } = useDoubleTapGuard();
+  const { isLocked, lockControl } = useDoubleTapGuard({ startsLocked: true });
 
   function choosePolarity(passFail: PassFail): void {
     lockControl();

@@ -25,7 +25,7 @@ export function SafetyTab(): ReactNode {
     <Screen isTab>
       <Section title={t('editor.safety.permit')}>
         <Card>
-          <Columns minWidth={175}>
+          <Columns minWidth={164}>
             <SheetTextField field="permitNo" label={t('editor.safety.permitNo')} isCode />
             <SheetTextField field="lockoutRef" label={t('editor.safety.lockoutRef')} isCode />
           </Columns>

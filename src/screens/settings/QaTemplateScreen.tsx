@@ -10,6 +10,8 @@ import { t } from '../../i18n';
 import { useSetting, useSettingsActions } from '../../providers/SettingsProvider';
 import { SettingsPage } from './SettingsPage';
 
+const SINGLE_LINE_LENGTH = 30;
+
 export function QaTemplateScreen(): ReactNode {
   const items = useSetting('qaTemplate');
   const { editSetting } = useSettingsActions();
@@ -42,6 +44,9 @@ export function QaTemplateScreen(): ReactNode {
               label={
                 isNew ? t('settings.qaTemplate.add') : t('settings.qaTemplate.item', { number })
               }
+              multiline
+              lineCount={text.length > SINGLE_LINE_LENGTH ? 2 : 1}
+              submitBehavior="blurAndSubmit"
               value={text}
               onChange={(changed) => setItem(index, changed)}
               onRemove={isNew ? undefined : () => removeItem(index, text)}
