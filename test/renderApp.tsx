@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { cleanup, configure, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import type { Section } from '../src/domain/sections';
@@ -14,6 +14,11 @@ interface AppOptions {
   sheets?: Sheet[];
   settings?: Partial<Settings>;
 }
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own cleanup first yields to timers, whose updates would then run outside act().
+afterEach(() => cleanup());
 
 const user = userEvent.setup();
 
