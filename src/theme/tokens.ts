@@ -40,6 +40,3 @@ export const TYPOGRAPHY = {
 
 /** The largest system text scale for text in fixed chrome: headers, tabs and keys. */
 export const CHROME_FONT_SCALE = 1.3;
-
-/** Below this window height, large elements shrink to leave room for the rest. */
-export const COMPACT_HEIGHT = 700;

@@ -14,6 +14,8 @@ import { createThemedStyles, useColors } from '../../theme/themedStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { getReadingAppearance } from '../readings/readingAppearance';
 
+const NARROW_WIDTH = 360;
+
 interface ResultCellProps {
   kind: ReadingKind;
   circuit: Circuit;
@@ -30,7 +32,9 @@ export const ResultCell = memo(function ResultCell({
   const styles = useStyles();
   const colors = useColors();
   const navigation = useEditorNavigation();
-  const size = { flexBasis: SIZE.touchTarget * useWindowDimensions().fontScale };
+  const { width, fontScale } = useWindowDimensions();
+  const size = { flexBasis: SIZE.touchTarget * fontScale };
+  const isNarrow = width < NARROW_WIDTH;
   const heading = t(`circuits.cell.${kind}`);
 
   if (!reading) {
@@ -68,10 +72,14 @@ export const ResultCell = memo(function ResultCell({
       </Text>
       <View style={styles.value}>
         {tone !== 'neutral' && (
-          <Icon name={isOverridden ? 'pencil' : appearance.icon} size={13} color={tone} />
+          <Icon
+            name={isOverridden ? 'pencil' : appearance.icon}
+            size={isNarrow ? 11 : 13}
+            color={tone}
+          />
         )}
         {reading.passFail === null && (
-          <Text preset="label" color={tone} numberOfLines={1}>
+          <Text preset={isNarrow ? 'chip' : 'label'} color={tone} numberOfLines={1}>
             {text || '–'}
           </Text>
         )}

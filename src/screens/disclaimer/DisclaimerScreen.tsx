@@ -1,15 +1,16 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { t } from '../../i18n';
 import { useSettingsActions } from '../../providers/SettingsProvider';
 import { createThemedStyles } from '../../theme/themedStyles';
-import { CHROME_FONT_SCALE, COMPACT_HEIGHT, RADIUS, SPACING } from '../../theme/tokens';
+import { CHROME_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
 import { StackScreen } from '../shared/StackScreen';
 import { DisclaimerCards } from './DisclaimerCards';
 
@@ -43,7 +44,7 @@ export function DisclaimerReviewScreen(): ReactNode {
 function BrandHeader(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsCompact();
   const logoSize = isCompact ? 56 : 120;
   const textProps = { isCentered: true, maxFontSizeMultiplier: CHROME_FONT_SCALE };
   return (

@@ -1,14 +1,15 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { Touchable } from '../../components/Touchable';
 import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import type { Key } from '../../domain/keypad';
 import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme/themedStyles';
-import { COMPACT_HEIGHT, RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import type { ReadingEntry } from './useReadingEntry';
 
 const KEY_COLUMNS: Key[][] = [
@@ -32,7 +33,7 @@ interface KeypadProps {
 /** System number pads lack ">", "<" and "OL", and their keys are too small for gloves. */
 export const Keypad = memo(function Keypad({ isRcd, nextLabel, entry }: KeypadProps): ReactNode {
   const styles = useStyles();
-  const keyHeight = useWindowDimensions().height < COMPACT_HEIGHT ? SIZE.touchTarget : 62;
+  const keyHeight = useIsCompact() ? SIZE.touchTarget : 62;
 
   // A double tap on a list row must not append a digit to the reading that it opens.
   const { isLocked } = useDoubleTapGuard({ startsLocked: true });

@@ -66,7 +66,7 @@ export function PolarityButtons({ value, nextLabel, entry }: PolarityButtonsProp
 const styles = StyleSheet.create({
   button: {
     flex: 1,
-    height: 156,
+    height: 140,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useIsCompact } from '../../components/useIsCompact';
 import type { Reading } from '../../domain/reading';
 import { findRetest } from '../../domain/readingEdits';
 import { getResult } from '../../domain/readingResult';
@@ -27,6 +28,7 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
   const { readingId, circuitId } = route.params;
   const sheet = useSheet();
   const entry = useReadingEntry(readingId, circuitId);
+  const isCompact = useIsCompact();
   const [keyboardReadingId, setKeyboardReadingId] = useState<string | null>(null);
 
   const reading = findRow(sheet.readings, readingId);
@@ -41,6 +43,10 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
   const nextLabel = t(findNextReading(sequence, readingId) ? 'readings.entry.next' : 'common.done');
   const failedReading = findRow(sheet.readings, reading.retestOfId);
 
+  // On a short screen these move below the value, which must stay in view above the keypad.
+  const conductorChips = !failedReading && (
+    <ConductorChips reading={reading} equipmentType={sheet.equipmentType} />
+  );
   const footer = (
     <>
       <ReadingActions
@@ -65,11 +71,10 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
       }
       footer={footer}
     >
-      {!failedReading && (
-        <ConductorChips key={readingId} reading={reading} equipmentType={sheet.equipmentType} />
-      )}
+      {!isCompact && conductorChips}
       <ValueCard reading={reading} entry={entry} usesKeyboard={keyboardReadingId === readingId} />
       {reading.kind !== 'polarity' && <TestSettingsCard reading={reading} kind={reading.kind} />}
+      {isCompact && conductorChips}
       {failedReading && (
         <Notice
           tone="primary"

@@ -10,7 +10,7 @@ import type { Reading } from '../../domain/reading';
 import { assessReading } from '../../domain/readingResult';
 import { findRow } from '../../domain/rows';
 import { joinParts } from '../../domain/text';
-import { formatCircuitName } from '../../i18n/formatReading';
+import { formatCircuitName, formatTestSetting } from '../../i18n/formatReading';
 import { useEditorState } from '../../providers/EditorProvider';
 import { useColors } from '../../theme/themedStyles';
 import { SPACING } from '../../theme/tokens';
@@ -51,7 +51,7 @@ export function ValueCard(props: ValueCardProps): ReactNode {
           </Text>
         )}
         <Text preset="strong" color="primary" numberOfLines={1} style={styles.conductor}>
-          {reading.conductor}
+          {joinParts([reading.conductor, formatTestSetting(reading)])}
         </Text>
       </Row>
       <ValueInput {...props} />

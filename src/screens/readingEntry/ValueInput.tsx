@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { UNIT_BY_KIND } from '../../domain/reading';
 import { assessReading } from '../../domain/readingResult';
 import { MAX_TEXT_LENGTH } from '../../domain/text';
 import { t } from '../../i18n';
 import { formatReadingValue } from '../../i18n/formatReading';
 import { useColors } from '../../theme/themedStyles';
-import { COMPACT_HEIGHT, FONT, SIZE, SPACING } from '../../theme/tokens';
+import { FONT, SIZE, SPACING } from '../../theme/tokens';
 import type { ValueCardProps } from './ValueCard';
 
 /** Approximate advance widths in the bold font, in ems. A text input cannot size to its text. */
@@ -26,7 +27,7 @@ function estimateWidthInEms(text: string): number {
 /** A real text input, so that a hardware keyboard, paste and screen readers work. */
 export function ValueInput({ reading, entry, usesKeyboard = false }: ValueCardProps): ReactNode {
   const colors = useColors();
-  const largestFontSize = useWindowDimensions().height < COMPACT_HEIGHT ? 40 : 60;
+  const largestFontSize = useIsCompact() ? 40 : 60;
 
   if (reading.kind === 'polarity') {
     return (

@@ -58,7 +58,7 @@ export function SheetCard({ summary, isSelected }: SheetCardProps): ReactNode {
   return (
     <Card style={[styles.card, isSelected && styles.selected]}>
       <Stack style={styles.identity}>
-        <Row style={isSelected === undefined && styles.besideMenu}>
+        <Row style={[styles.heading, isSelected === undefined && styles.besideMenu]}>
           <Text preset="cardTitle" numberOfLines={2} fillsRow>
             {formatSheetTitle(summary)}
           </Text>
@@ -91,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: 10 },
   selected: { boxShadow: `0px 0px 0px 2px ${colors.primary}` },
   identity: { gap: 2 },
+  heading: { alignItems: 'flex-start' },
   besideMenu: { paddingRight: SPACING.xl + SPACING.xs },
   counts: { flexGrow: 1, flexShrink: 1 },
   badges: { flexShrink: 1 },
