@@ -11,6 +11,8 @@ export async function dragFinger(element: Locator, points: { x: number; y: numbe
       touchPoints: [{ x: box.x + x * box.width, y: box.y + y * box.height }],
     });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // The later timestamp makes the finger rest before it lifts. After a fling, Chromium drops a tap.
+  const timestamp = Date.now() / 1000 + 0.2;
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
   await session.detach();
 }
