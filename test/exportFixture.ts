@@ -3,7 +3,7 @@ import type { Sheet } from '../src/domain/sheet';
 import { listHandovers } from '../src/storage/handoverRepository';
 import { loadSheet, saveSheet } from '../src/storage/sheetRepository';
 import { openStorage } from '../src/storage/storage';
-import { createTestServices } from './services/createTestServices';
+import { createTestServices, type TestServices } from './services/createTestServices';
 import { TEST_JPEG } from './services/testImages';
 
 // Jest runs CommonJS, where `import()` throws. Import this file before the code under test.
@@ -39,6 +39,17 @@ export async function createExportFixture(sheets: Sheet[], services = createTest
     listRenderedTexts: () =>
       services.pdfRenderer.renderPdf.mock.calls.map(([markup]) => extractText(markup)),
   };
+}
+
+/** Makes the next render wait until the returned function is called. */
+export function suspendNextRender({ pdfRenderer }: TestServices): () => void {
+  const renderPdf = pdfRenderer.renderPdf.getMockImplementation()!;
+  let resumeRender = () => {};
+  const resumption = new Promise<void>((resolve) => (resumeRender = resolve));
+  pdfRenderer.renderPdf.mockImplementationOnce((markup, page) =>
+    resumption.then(() => renderPdf(markup, page)),
+  );
+  return resumeRender;
 }
 
 /** Returns the visible text of `markup`, with one space between elements. */

@@ -48,6 +48,7 @@ export function HandoverMenu({ handover, onDeleted }: HandoverProps): ReactNode 
 
   return (
     <OverflowMenu
+      label={t('records.actionsFor', { title: handover.title })}
       items={[
         { label: t('handover.card.showChecksum'), icon: 'fingerprint', onPress: showChecksum },
         handover.sheetId === null && {
