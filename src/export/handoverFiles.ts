@@ -19,7 +19,7 @@ export async function readHandoverPdf(
 }
 
 /** "Plant-B_DB-03_TS-270108-K4Q9_rev1.pdf" or "Handover-pack_Plant-B_2027-01-08.pdf". */
-export function getHandoverFileName({ revision, sheets, title, issuedAt }: Handover): string {
+function getHandoverFileName({ revision, sheets, title, issuedAt }: Handover): string {
   const [sheet] = sheets;
   const parts =
     sheet && revision !== null

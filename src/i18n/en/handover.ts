@@ -20,7 +20,7 @@ export const handover = {
   options: {
     title: 'Options',
     costs: 'Include cost estimate',
-    costsHint: 'Hold-point impact is always included',
+    costsHint: 'Hold points always show',
     csv: 'Share readings as CSV',
     csvHint: 'One row per reading, for Excel',
     csvBusy: 'Getting the readings ready',

@@ -1,12 +1,14 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ProgressStatus } from '../../components/ProgressStatus';
+import type { Handover } from '../../domain/handover';
 import { UnreadablePhotoError } from '../../export/pdf/printImages';
 import type { HandoverIssuer } from '../../hooks/useIssueHandover';
+import { useShareHandover } from '../../hooks/useShareExports';
 import { t } from '../../i18n';
 
 function describeFailure(error: Error): string {
@@ -15,12 +17,22 @@ function describeFailure(error: Error): string {
   return t('handover.failure.unreadablePhoto', { photoNumber, sheetNumber });
 }
 
-/** Shows its children, the buttons that start an export, or the progress of the running one. */
-export function ExportFooter({
-  issuer,
-  children,
-}: PropsWithChildren<{ issuer: HandoverIssuer }>): ReactNode {
-  const { progress, error, cancelExport } = issuer;
+interface ExportFooterProps {
+  issuer: HandoverIssuer;
+  /** Runs after the commit and before the share sheet opens. */
+  onIssued: (handover: Handover) => void;
+}
+
+/** The button that issues and shares a PDF, or the progress of the running export. */
+export function ExportFooter({ issuer, onIssued }: ExportFooterProps): ReactNode {
+  const { progress, error, startExport, cancelExport } = issuer;
+  const sharing = useShareHandover();
+
+  function shareIssuedPdf(handover: Handover): void {
+    onIssued(handover);
+    sharing.mutate(handover);
+  }
+
   if (progress) {
     return (
       <Row>
@@ -36,7 +48,12 @@ export function ExportFooter({
       {error && (
         <Notice tone="fail" title={t('handover.failure.title')} message={describeFailure(error)} />
       )}
-      {children}
+      <Button
+        label={t('handover.createPdf')}
+        icon="file-pdf-box"
+        isBusy={sharing.isPending}
+        onPress={() => startExport(shareIssuedPdf)}
+      />
     </>
   );
 }

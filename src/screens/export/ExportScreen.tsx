@@ -8,7 +8,6 @@ import { listBlockers } from '../../domain/readiness';
 import { issueRevision } from '../../export/issueRevision';
 import { useRevisions } from '../../hooks/useHandovers';
 import { useIssueHandover } from '../../hooks/useIssueHandover';
-import { useShareHandover } from '../../hooks/useShareExports';
 import { t } from '../../i18n';
 import type { EditorScreenProps } from '../../navigation/routes';
 import { useEditorActions, useSheet } from '../../providers/EditorProvider';
@@ -24,7 +23,6 @@ export function ExportScreen({ navigation }: EditorScreenProps<'Export'>): React
   const sheet = useSheet();
   const { persistSheet, reloadSheet } = useEditorActions();
   const showToast = useShowToast();
-  const sharing = useShareHandover();
   const latestRevision = useRevisions(sheet.id).data?.[0];
   const blockerCount = listBlockers(sheet).length;
 
@@ -35,25 +33,15 @@ export function ExportScreen({ navigation }: EditorScreenProps<'Export'>): React
     return handover;
   });
 
-  function shareRevision(handover: Handover): void {
+  function announceRevision(handover: Handover): void {
     const outcome = handover.id === latestRevision?.id ? 'unchanged' : 'issued';
     showToast(t(`handover.export.${outcome}`, { revision: String(handover.revision) }));
-    sharing.mutate(handover);
   }
 
   return (
     <EditorSubScreen
       title={t('editor.export')}
-      footer={
-        <ExportFooter issuer={issuer}>
-          <Button
-            label={t('handover.createPdf')}
-            icon="file-pdf-box"
-            isBusy={sharing.isPending}
-            onPress={() => issuer.startExport(shareRevision)}
-          />
-        </ExportFooter>
-      }
+      footer={<ExportFooter issuer={issuer} onIssued={announceRevision} />}
     >
       <OutcomeCard sheet={sheet} />
       {blockerCount > 0 && (

@@ -11,7 +11,6 @@ import type { Sheet } from '../../domain/sheet';
 import type { SheetSummary } from '../../domain/sheetSummary';
 import { issuePack } from '../../export/issuePack';
 import { useIssueHandover } from '../../hooks/useIssueHandover';
-import { useShareHandover } from '../../hooks/useShareExports';
 import { t } from '../../i18n';
 import { useStorage } from '../../providers/StorageProvider';
 import { loadSheet } from '../../storage/sheetRepository';
@@ -31,12 +30,10 @@ export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
   const [issuedPack, setIssuedPack] = useState<Handover | null>(null);
   const sheetIds = sheets.map((sheet) => sheet.id);
   const issuer = useIssueHandover((job) => issuePack(job, { title, sheetIds }));
-  const sharing = useShareHandover();
 
-  function sharePack(pack: Handover): void {
+  function showPack(pack: Handover): void {
     setIssuedPack(pack);
     listRef.current?.scrollToOffset({ offset: 0 });
-    sharing.mutate(pack);
   }
 
   function loadSheets(): Promise<Sheet[]> {
@@ -69,16 +66,7 @@ export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
       title={t('report.pack.title')}
       subtitle={t('report.pack.sheetCount', { count: sheets.length })}
       isScrollable={false}
-      footer={
-        <ExportFooter issuer={issuer}>
-          <Button
-            label={t('handover.createPdf')}
-            icon="file-pdf-box"
-            isBusy={sharing.isPending}
-            onPress={() => issuer.startExport(sharePack)}
-          />
-        </ExportFooter>
-      }
+      footer={<ExportFooter issuer={issuer} onIssued={showPack} />}
     >
       <CardList
         ref={listRef}
