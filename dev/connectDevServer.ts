@@ -1,5 +1,5 @@
 import { DEV_PORT, DEV_UPLOAD_KEY } from '../server/dev/settings';
-import { UPLOAD_KEY_SECRET } from '../src/services/secretStore/secretStore';
+import { saveServerConnection } from '../src/api/serverConnection';
 import type { Services } from '../src/services/services';
 import { loadSettings, saveSettings } from '../src/storage/settingsRepository';
 import { openStorage } from '../src/storage/storage';
@@ -13,12 +13,13 @@ const CONNECTED_FLAG = 'hasConnectedDevServer';
 export async function connectDevServer(services: Services): Promise<void> {
   if (localStorage.getItem(CONNECTED_FLAG)) return;
 
+  const serverUrl = `http://localhost:${DEV_PORT}`;
   const { database } = await openStorage(services);
   await database.write(async (orm) => {
     const settings = await loadSettings(orm);
-    await saveSettings(orm, settings, { ...settings, serverUrl: `http://localhost:${DEV_PORT}` });
+    await saveSettings(orm, settings, { ...settings, serverUrl });
   });
   await database.close();
-  await services.secretStore.setSecret(UPLOAD_KEY_SECRET, DEV_UPLOAD_KEY);
+  await saveServerConnection(services.secretStore, { serverUrl, uploadKey: DEV_UPLOAD_KEY });
   localStorage.setItem(CONNECTED_FLAG, 'true');
 }

@@ -5,23 +5,24 @@ import { deleteSharedFiles } from '../../export/sharedFiles';
 import { RECORDS_QUERY_KEY } from '../../hooks/useSheetQueries';
 import { t } from '../../i18n';
 import { formatSheetTitle } from '../../i18n/formatSheet';
-import { useDialogs } from '../../providers/DialogProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useStorage } from '../../providers/StorageProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { deleteSheet } from '../../storage/deletion';
+import { useRevokeBeforeDeletion } from '../links/useRevokeBeforeDeletion';
 
-/** Returns a function that asks for confirmation and then deletes a sheet. */
+/** Returns a function that asks for confirmation, revokes the links of a sheet and deletes it. */
 export function useDeleteSheet(): (summary: SheetSummary) => void {
   const { fileSystem } = useServices();
   const storage = useStorage();
   const queryClient = useQueryClient();
-  const { confirmDeletion } = useDialogs();
+  const { confirmAndRevoke } = useRevokeBeforeDeletion();
   const showToast = useShowToast();
 
   const { mutate } = useMutation({
     async mutationFn(summary: SheetSummary) {
-      const isConfirmed = await confirmDeletion({
+      const scope = { sheetId: summary.id };
+      const isConfirmed = await confirmAndRevoke(scope, {
         title: t('records.confirmDeletion.title'),
         message: t('records.confirmDeletion.message', { title: formatSheetTitle(summary) }),
       });

@@ -1,25 +1,36 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
+import { deleteServerConnection } from '../../api/serverConnection';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
+import { isLive } from '../../domain/link';
+import { joinParts } from '../../domain/text';
+import { useLinks } from '../../hooks/useLinks';
 import { t } from '../../i18n';
 import { useServices } from '../../providers/ServicesProvider';
 import { useSettingsActions } from '../../providers/SettingsProvider';
 import { useStorage } from '../../providers/StorageProvider';
 import { deleteAllRecords } from '../../storage/deletion';
+import { ALL_LINKS } from '../../storage/linkRepository';
+import { useRevokeBeforeDeletion } from '../links/useRevokeBeforeDeletion';
 import { StackScreen } from '../shared/StackScreen';
 
 export function DeleteAllDataScreen(): ReactNode {
-  const { fileSystem } = useServices();
+  const { fileSystem, secretStore } = useServices();
   const storage = useStorage();
   const { reloadSettings } = useSettingsActions();
+  const { revokeOrConfirm } = useRevokeBeforeDeletion();
   const [typedWord, setTypedWord] = useState('');
+  const liveLinkCount = useLinks().filter(isLive).length;
+  const linkNotice = liveLinkCount > 0 && t('links.deletion.allNotice', { count: liveLinkCount });
 
   const deletion = useMutation({
     async mutationFn() {
+      if (!(await revokeOrConfirm(ALL_LINKS))) return;
+      await deleteServerConnection(secretStore);
       await fileSystem.clearCache();
       await deleteAllRecords(storage);
       // The disclaimer is no longer accepted, so the app returns to its first screen.
@@ -32,7 +43,7 @@ export function DeleteAllDataScreen(): ReactNode {
       <Notice
         tone="warning"
         title={t('settings.deleteAll.warning')}
-        message={t('settings.deleteAll.message')}
+        message={joinParts([t('settings.deleteAll.message'), linkNotice], ' ')}
       />
       <Card>
         <TextField

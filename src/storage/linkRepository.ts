@@ -1,0 +1,49 @@
+import { and, desc, eq, getTableColumns, notInArray } from 'drizzle-orm';
+
+import { FINAL_STATUSES, type Link, type LinkState } from '../domain/link';
+import type { Orm } from './database';
+import { handovers } from './schema/handovers';
+import { links } from './schema/links';
+
+/** Selects the links of one sheet's revisions, or of one handover. */
+export interface LinkScope {
+  sheetId?: string;
+  handoverId?: string;
+}
+
+export const ALL_LINKS: LinkScope = {};
+
+/** Returns the links of `scope`, unpublished ones included, the latest first. */
+export function listLinks(orm: Orm, { sheetId, handoverId }: LinkScope): Promise<Link[]> {
+  return orm
+    .select(getTableColumns(links))
+    .from(links)
+    .innerJoin(handovers, eq(handovers.id, links.handoverId))
+    .where(
+      and(
+        sheetId === undefined ? undefined : eq(handovers.sheetId, sheetId),
+        handoverId === undefined ? undefined : eq(links.handoverId, handoverId),
+      ),
+    )
+    .orderBy(desc(links.createdAt));
+}
+
+export async function insertLink(orm: Orm, link: Link): Promise<void> {
+  await orm.insert(links).values(link);
+}
+
+/** Leaves a final status alone, since a slow status response can arrive after a revocation. */
+export async function updateLinkState(
+  orm: Orm,
+  linkId: string,
+  state: Partial<LinkState>,
+): Promise<void> {
+  await orm
+    .update(links)
+    .set({ ...state, checkedAt: new Date().toISOString() })
+    .where(and(eq(links.id, linkId), notInArray(links.status, [...FINAL_STATUSES])));
+}
+
+export async function deleteLink(orm: Orm, linkId: string): Promise<void> {
+  await orm.delete(links).where(eq(links.id, linkId));
+}
