@@ -81,3 +81,19 @@ textarea:focus {
   font-weight: 600;
   cursor: pointer;
 }
+
+.preview-toggle {
+  position: fixed;
+  top: 0;
+  left: 50%;
+  z-index: 1;
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  padding: 2px 10px 2px 6px;
+  border-radius: 0 0 8px 8px;
+  background: #ffe082;
+  color: #000;
+  font: 12px system-ui;
+  transform: translateX(-50%);
+}

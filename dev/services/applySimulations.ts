@@ -1,5 +1,11 @@
 import type { FileStore } from '../../src/services/fileSystem/fileSystem';
 import type { Services } from '../../src/services/services';
+import {
+  simulateBackupReminder,
+  simulateCorruptDatabase,
+  simulateFullDisk,
+  simulateNewerDatabase,
+} from './storageSimulations';
 
 /** Treats the first JPEG that the app looks up as missing. The file itself stays intact. */
 function hideFirstPhoto(store: FileStore): FileStore {
@@ -20,6 +26,10 @@ function hideFirstPhoto(store: FileStore): FileStore {
 
 /** The values of the `simulate` URL parameter, each with the services that it overrides. */
 const SIMULATIONS: Record<string, (services: Services) => Partial<Services>> = {
+  'backup-reminder': simulateBackupReminder,
+  'corrupt-database': simulateCorruptDatabase,
+  'newer-database': simulateNewerDatabase,
+  'full-disk': simulateFullDisk,
   'camera-denied': ({ photoPicker }) => ({
     photoPicker: { ...photoPicker, takePhoto: async () => ({ outcome: 'denied' }) },
   }),

@@ -6,6 +6,8 @@ import type { Services } from '../../src/services/services';
 import { expoSqlite } from '../../src/services/sqlite/expoSqlite';
 import { showNote } from '../shell/showNote';
 import { previewCrashReporter } from './previewCrashReporter';
+import { previewDatabaseFiles } from './previewDatabaseFiles';
+import { previewFilePicker } from './previewFilePicker';
 import { previewFileSystem } from './previewFileSystem';
 import { previewPdfRenderer } from './previewPdfRenderer';
 import { previewSharing } from './previewSharing';
@@ -21,6 +23,8 @@ export function createPreviewServices(): Services {
     sqlite: expoSqlite,
 
     crashReporter: previewCrashReporter,
+    databaseFiles: previewDatabaseFiles,
+    filePicker: previewFilePicker,
     fileSystem: previewFileSystem,
     haptics: { playFeedback() {} },
     pdfRenderer: previewPdfRenderer,

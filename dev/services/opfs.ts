@@ -39,13 +39,38 @@ export async function hasFile(path: string): Promise<boolean> {
   return (await getFileHandle(path).catch(ignoreNotFound)) !== null;
 }
 
-/** Throws if `path` exists. */
-export async function createFile(path: string, contents: Blob): Promise<void> {
+/** Throws if `path` exists. Leaves no file if `writeContents` throws. */
+export async function writeStream(
+  path: string,
+  writeContents: (stream: FileSystemWritableFileStream) => Promise<void>,
+): Promise<void> {
   if (await hasFile(path)) throw new Error(`File already exists: ${path}`);
   const handle = await getFileHandle(path, { create: true });
   const stream = await handle.createWritable();
-  await stream.write(contents);
-  await stream.close();
+  try {
+    await writeContents(stream);
+    await stream.close();
+  } catch (error) {
+    await stream.abort();
+    await deleteEntry(path);
+    throw error;
+  }
+}
+
+/** Throws if `path` exists. */
+export function createFile(path: string, contents: Blob): Promise<void> {
+  return writeStream(path, (stream) => stream.write(contents));
+}
+
+/** Returns the files in a directory and its subdirectories, or none if it does not exist. */
+export async function readDirectoryTree(path: string): Promise<File[]> {
+  const directory = await getDirectoryHandle(path).catch(ignoreNotFound);
+  const files: File[] = [];
+  for await (const entry of directory?.values() ?? []) {
+    if (entry.kind === 'file') files.push(await entry.getFile());
+    else files.push(...(await readDirectoryTree(`${path}/${entry.name}`)));
+  }
+  return files;
 }
 
 /** Deletes a file or a directory tree. Throws if `path` does not exist. */

@@ -7,12 +7,14 @@ const MISSING_FILE_URI = 'data:,';
 
 /** Keeps the URI of a file stable, as on a phone, so that image views do not reload it. */
 const urisByPath = new Map<string, string>();
+const pathsByUri = new Map<string, string>();
 
 async function getUri(path: string): Promise<string> {
   const file = await opfs.readFile(path).catch(opfs.ignoreNotFound);
   if (!file) return MISSING_FILE_URI;
   const uri = urisByPath.get(path) ?? URL.createObjectURL(file);
   urisByPath.set(path, uri);
+  pathsByUri.set(uri, path);
   return uri;
 }
 
@@ -33,11 +35,31 @@ function createFileStore(root: string): FileStore {
       const file = await opfs.readFile(`${root}/${path}`);
       return new Uint8Array(await file.arrayBuffer());
     },
+    async readRange(path, offset, byteCount) {
+      const file = await opfs.readFile(`${root}/${path}`);
+      return new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer());
+    },
+    async getFileByteCount(path) {
+      const file = await opfs.readFile(`${root}/${path}`).catch(opfs.ignoreNotFound);
+      return file?.size ?? null;
+    },
+    async getDirectoryByteCount(directory) {
+      const files = await opfs.readDirectoryTree(`${root}/${directory}`);
+      return files.reduce((total, file) => total + file.size, 0);
+    },
+    async writeStream(path, writeContents) {
+      await opfs.writeStream(`${root}/${path}`, (stream) =>
+        writeContents((bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>)),
+      );
+      urisByPath.delete(`${root}/${path}`);
+    },
     writeBytes: (path, bytes) =>
       createFile(`${root}/${path}`, new Blob([bytes as Uint8Array<ArrayBuffer>])),
     async importFile(sourceUri, path) {
       await createFile(`${root}/${path}`, await fetchBlob(sourceUri));
       URL.revokeObjectURL(sourceUri);
+      const sourcePath = pathsByUri.get(sourceUri);
+      if (sourcePath) await opfs.deleteEntry(sourcePath);
     },
     deleteFile: (path) => opfs.deleteEntry(`${root}/${path}`),
     deleteDirectory: (directory) => deleteDirectory(`${root}/${directory}`),

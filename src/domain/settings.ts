@@ -41,7 +41,10 @@ export interface Settings {
   /** The handover server. While this is null the app makes no request. */
   serverUrl: string | null;
   lastBackupAt: Timestamp | null;
-  backupReminderDismissedAt: Timestamp | null;
+  /** The times of the latest edit and the latest issued PDF that the last backup holds. */
+  backedUpChangeTimes: Timestamp[];
+  /** The first change that no backup holds, or the last dismissal of the reminder. */
+  backupReminderStartedAt: Timestamp | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -72,7 +75,8 @@ export const DEFAULT_SETTINGS: Settings = {
   pendingPhoto: null,
   serverUrl: null,
   lastBackupAt: null,
-  backupReminderDismissedAt: null,
+  backedUpChangeTimes: [],
+  backupReminderStartedAt: null,
 };
 
 /** Returns the checklist for a new sheet. It is required, so a blank template gives the default. */

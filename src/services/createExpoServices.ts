@@ -1,6 +1,8 @@
 import { expoClipboard } from './clipboard/expoClipboard';
 import { createSentryCrashReporter } from './crashReporter/sentryCrashReporter';
 import { expoCryptography } from './cryptography/expoCryptography';
+import { expoDatabaseFiles } from './databaseFiles/expoDatabaseFiles';
+import { expoFilePicker } from './filePicker/expoFilePicker';
 import { excludeDocumentsFromBackup } from './fileSystem/excludeDocumentsFromBackup';
 import { expoFileSystem } from './fileSystem/expoFileSystem';
 import { expoHaptics } from './haptics/expoHaptics';
@@ -25,6 +27,8 @@ export function createExpoServices(): Services {
     clipboard: expoClipboard,
     crashReporter,
     cryptography: expoCryptography,
+    databaseFiles: expoDatabaseFiles,
+    filePicker: expoFilePicker,
     fileSystem: expoFileSystem,
     haptics: expoHaptics,
     imageProcessor: createExpoImageProcessor(expoFileSystem),

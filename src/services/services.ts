@@ -1,6 +1,8 @@
 import type { Clipboard } from './clipboard/clipboard';
 import type { CrashReporter } from './crashReporter/crashReporter';
 import type { Cryptography } from './cryptography/cryptography';
+import type { DatabaseFiles } from './databaseFiles/databaseFiles';
+import type { FilePicker } from './filePicker/filePicker';
 import type { FileSystem } from './fileSystem/fileSystem';
 import type { Haptics } from './haptics/haptics';
 import type { ImageProcessor } from './imageProcessor/imageProcessor';
@@ -17,6 +19,8 @@ export interface Services {
   clipboard: Clipboard;
   crashReporter: CrashReporter;
   cryptography: Cryptography;
+  databaseFiles: DatabaseFiles;
+  filePicker: FilePicker;
   fileSystem: FileSystem;
   haptics: Haptics;
   imageProcessor: ImageProcessor;

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue } from '../services/sqlite/sqlite';
+import { isCorruptionError } from './corruption';
 import { migrateDatabase } from './migrate';
 import { runInTransaction } from './transaction';
 
@@ -17,7 +18,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-function createOrm(connection: SqlConnection): Orm {
+export function createOrm(connection: SqlConnection): Orm {
   return drizzle(
     async (sql, parameters: SqlValue[], method) => {
       const rows = await connection.executeQuery(sql, parameters);
@@ -31,7 +32,10 @@ function createOrm(connection: SqlConnection): Orm {
 }
 
 /** Migrates the database behind `connection`. On failure it closes the connection and throws. */
-export async function openDatabase(connection: SqlConnection): Promise<Database> {
+export async function openDatabase(
+  connection: SqlConnection,
+  onCorruption?: (error: unknown) => void,
+): Promise<Database> {
   try {
     await connection.executeScript('PRAGMA busy_timeout = 5000; PRAGMA synchronous = FULL');
     // Foreign keys are still off, so a migration that rebuilds a table cascades no delete.
@@ -44,12 +48,21 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
 
   const orm = createOrm(connection);
   const mutex = new Mutex();
+
+  async function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    try {
+      return await mutex.runExclusive(operation);
+    } catch (error) {
+      if (isCorruptionError(error)) onCorruption?.(error);
+      throw error;
+    }
+  }
+
   return {
-    read: (operation) => mutex.runExclusive(() => operation(orm)),
-    write: (operation) =>
-      mutex.runExclusive(() => runInTransaction(connection, () => operation(orm))),
+    read: (operation) => runOperation(() => operation(orm)),
+    write: (operation) => runOperation(() => runInTransaction(connection, () => operation(orm))),
     vacuum: () =>
-      mutex.runExclusive(() => connection.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+      runOperation(() => connection.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }

@@ -1,13 +1,14 @@
 import { eq } from 'drizzle-orm';
 
 import type { FileStore } from '../services/fileSystem/fileSystem';
+import { verifyIntegrity } from './corruption';
 import type { Orm } from './database';
 import { handovers } from './schema/handovers';
 import { settings } from './schema/settings';
 import { photos } from './schema/sheetCollections';
 import { sheets } from './schema/sheets';
 import { loadSettings } from './settingsRepository';
-import { DIRECTORIES, type Storage } from './storage';
+import { DIRECTORIES, listDocumentFiles, RECOVERY_DIRECTORY, type Storage } from './storage';
 
 /**
  * Rows and files cannot share a transaction, so rows are deleted first. An interruption then
@@ -50,22 +51,27 @@ export async function deleteAllRecords({ database, documents }: Storage): Promis
     await orm.delete(sheets);
     await orm.delete(settings);
   });
-  for (const directory of Object.values(DIRECTORIES)) {
+  for (const directory of [...Object.values(DIRECTORIES), RECOVERY_DIRECTORY]) {
     await documents.deleteDirectory(directory);
   }
   await database.vacuum();
 }
 
-/** Deletes the files that no row refers to. If a read fails, it deletes nothing. */
+/** Returns the path of every file that a row refers to. */
+export async function listReferencedPaths(orm: Orm): Promise<Set<string>> {
+  const { logoPath } = (await loadSettings(orm)).company;
+  const paths = new Set(await listFilePaths(orm));
+  return logoPath === null ? paths : paths.add(logoPath);
+}
+
+/** Deletes the files that no row refers to. If the database is unreadable, it deletes nothing. */
 export async function deleteOrphanedFiles(storage: Storage): Promise<void> {
   const { database, documents, newFilePaths } = storage;
-  const referencedPaths = await database.read(async (orm) => {
-    const { company } = await loadSettings(orm);
-    return new Set([company.logoPath, ...(await listFilePaths(orm))]);
-  });
-  for (const directory of Object.values(DIRECTORIES)) {
-    const paths = await documents.listFiles(directory);
-    const orphans = paths.filter((path) => !referencedPaths.has(path) && !newFilePaths.has(path));
-    await deleteFiles(documents, orphans);
-  }
+  const referencedPaths = await database.read(listReferencedPaths);
+  const paths = await listDocumentFiles(documents);
+  const orphans = paths.filter((path) => !referencedPaths.has(path) && !newFilePaths.has(path));
+  if (orphans.length === 0) return;
+  // A corrupt table can omit rows without an error, and their files would count as orphans.
+  await database.read(verifyIntegrity);
+  await deleteFiles(documents, orphans);
 }

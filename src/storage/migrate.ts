@@ -9,7 +9,7 @@ export class NewerDatabaseError extends Error {
   override name = 'NewerDatabaseError';
 }
 
-async function readVersion(connection: SqlConnection): Promise<number> {
+export async function readVersion(connection: SqlConnection): Promise<number> {
   const [row] = await connection.executeQuery('PRAGMA user_version', []);
   return Number(row?.[0]);
 }

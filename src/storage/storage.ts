@@ -7,6 +7,9 @@ export const DATABASE_FILE_NAME = 'megohm.db';
 /** The directories, in the documents directory, whose files belong to database rows. */
 export const DIRECTORIES = { photos: 'photos', handovers: 'handovers', logos: 'logos' } as const;
 
+/** Holds the databases that could not be opened, with their files. No row refers to it. */
+export const RECOVERY_DIRECTORY = 'recovery';
+
 /** The database and the files that its rows refer to. */
 export interface Storage {
   database: Database;
@@ -16,8 +19,19 @@ export interface Storage {
   newFilePaths: ReadonlySet<string>;
 }
 
-export async function openStorage({ sqlite, fileSystem }: Services): Promise<Storage> {
-  const database = await openDatabase(await sqlite.openConnection(DATABASE_FILE_NAME));
+/** Returns the path of every file in `DIRECTORIES`. */
+export async function listDocumentFiles(documents: FileStore): Promise<string[]> {
+  const directories = Object.values(DIRECTORIES);
+  return (await Promise.all(directories.map((name) => documents.listFiles(name)))).flat();
+}
+
+/** SQLite finds a corrupt page only when a statement reaches it, and then `onCorruption` is called. */
+export async function openStorage(
+  { sqlite, fileSystem }: Services,
+  onCorruption?: (error: unknown) => void,
+): Promise<Storage> {
+  const connection = await sqlite.openConnection(DATABASE_FILE_NAME);
+  const database = await openDatabase(connection, onCorruption);
   const newFilePaths = new Set<string>();
   const documents: FileStore = {
     ...fileSystem.documents,

@@ -1,16 +1,20 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { PDFDocument } from '@cantoo/pdf-lib';
+import type { Database } from 'sql.js';
 
 import type { PageSetup } from '../../src/services/pdfRenderer/pdfRenderer';
 import type { PickResult } from '../../src/services/photoPicker/photoPicker';
 import type { Services } from '../../src/services/services';
 import { createFakeImageProcessor } from './fakeImageProcessor';
 import { createMemoryFileSystem, type MemoryFileSystem } from './memoryFileSystem';
-import { createMemorySqlite } from './memorySqlite';
+import { createMemoryDatabaseFiles, createMemorySqlite } from './memorySqlite';
 import { TEST_JPEG } from './testImages';
 
-type MockedServiceName = Exclude<keyof Services, 'cryptography' | 'fileSystem' | 'sqlite'>;
+type MockedServiceName = Exclude<
+  keyof Services,
+  'cryptography' | 'databaseFiles' | 'fileSystem' | 'sqlite'
+>;
 
 export type TestServices = Services & {
   [Name in MockedServiceName]: jest.Mocked<Services[Name]>;
@@ -34,6 +38,7 @@ export function createTestServices(): TestServices {
     return { outcome: 'picked', uris: [fileSystem.createTemporaryFile(TEST_JPEG)] };
   }
 
+  const databases = new Map<string, Database>();
   const secrets = new Map<string, string>();
   const services: Services = {
     clipboard: { copyText: jest.fn(async () => {}) },
@@ -42,6 +47,8 @@ export function createTestServices(): TestServices {
       createId: () => randomUUID(),
       computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     },
+    databaseFiles: createMemoryDatabaseFiles(databases, fileSystem),
+    filePicker: { pickFile: jest.fn(async () => false) },
     fileSystem,
     haptics: { playFeedback: jest.fn() },
     imageProcessor: createFakeImageProcessor(fileSystem),
@@ -57,7 +64,7 @@ export function createTestServices(): TestServices {
       deleteSecret: jest.fn(async (key) => void secrets.delete(key)),
     },
     sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
-    sqlite: createMemorySqlite(),
+    sqlite: createMemorySqlite(databases),
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     uploader: { uploadFile: jest.fn(async () => ({ status: 204, body: '' })) },
   };

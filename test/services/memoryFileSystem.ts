@@ -16,10 +16,10 @@ export interface MemoryFileSystem extends FileSystem {
   listAllFiles(): string[];
 }
 
-function readFile(files: FilesByUri, uri: string): Uint8Array {
+function readFile(files: FilesByUri, uri: string, start?: number, end?: number): Uint8Array {
   const bytes = files.get(uri);
   if (!bytes) throw new Error(`File does not exist: ${uri}`);
-  return bytes.slice();
+  return bytes.slice(start, end);
 }
 
 function createFile(files: FilesByUri, uri: string, bytes: Uint8Array): void {
@@ -40,6 +40,19 @@ function createFileStore(files: FilesByUri, rootUri: string): FileStore {
     hasFile: async (path) => files.has(rootUri + path),
     getUri: async (path) => rootUri + path,
     readBytes: async (path) => readFile(files, rootUri + path),
+    readRange: async (path, offset, byteCount) =>
+      readFile(files, rootUri + path, offset, offset + byteCount),
+    getFileByteCount: async (path) => files.get(rootUri + path)?.length ?? null,
+    getDirectoryByteCount: async (directory) =>
+      listUris(files, `${rootUri}${directory}/`).reduce(
+        (total, uri) => total + readFile(files, uri).length,
+        0,
+      ),
+    async writeStream(path, writeContents) {
+      const chunks: Uint8Array[] = [];
+      await writeContents(async (bytes) => void chunks.push(bytes));
+      createFile(files, rootUri + path, Buffer.concat(chunks));
+    },
     writeBytes: async (path, bytes) => createFile(files, rootUri + path, bytes),
     async importFile(sourceUri, path) {
       createFile(files, rootUri + path, readFile(files, sourceUri));

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { SheetSummary } from '../../domain/sheetSummary';
 import { t } from '../../i18n';
+import { BackupReminder } from '../backup/BackupReminder';
 import { SheetRow } from './SheetRow';
 import { useDeleteSheet } from './useDeleteSheet';
 import { useDuplicateSheet } from './useDuplicateSheet';
@@ -53,6 +54,7 @@ export function SheetList({ list, selection, onClearFilter }: SheetListProps): R
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}
+      ListHeaderComponent={BackupReminder}
       ListEmptyComponent={
         <EmptyState
           icon="magnify"

@@ -7,7 +7,7 @@ import { SettingsProvider, useSetting } from '../../providers/SettingsProvider';
 import { StorageProvider } from '../../providers/StorageProvider';
 import { FONT_ASSETS } from '../../theme/fonts';
 import { AppShell } from './AppShell';
-import { DatabaseErrorScreen } from './DatabaseErrorScreen';
+import { RecoveryScreen } from './RecoveryScreen';
 import { useFileCleanup } from './useFileCleanup';
 import { useOpenStorage } from './useOpenStorage';
 
@@ -16,7 +16,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Keeps the splash screen up until the fonts have loaded and the database has opened or failed. */
 export function Startup(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { state, retryOpen } = useOpenStorage();
+  const { state, reopenStorage } = useOpenStorage();
   const isLoading = state.status === 'opening' || (!areFontsLoaded && !fontError);
 
   useEffect(() => {
@@ -27,7 +27,7 @@ export function Startup(): ReactNode {
   if (state.status === 'failed') {
     return (
       <AppShell themeMode="system">
-        <DatabaseErrorScreen error={state.error} onRetry={retryOpen} />
+        <RecoveryScreen error={state.error} onReopen={reopenStorage} />
       </AppShell>
     );
   }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { deleteIncomingFiles } from '../../backup/cacheFiles';
 import { deleteSharedFiles } from '../../export/sharedFiles';
 import { useServices } from '../../providers/ServicesProvider';
 import { useStorage } from '../../providers/StorageProvider';
@@ -15,6 +16,7 @@ export function useFileCleanup(): void {
   useEffect(() => {
     const reportError = (error: unknown): void => crashReporter.reportError(error);
     deleteSharedFiles(fileSystem).catch(reportError);
+    deleteIncomingFiles(fileSystem).catch(reportError);
     const timer = setTimeout(() => {
       deleteOrphanedFiles(storage).catch(reportError);
     }, ORPHAN_SCAN_DELAY_MS);

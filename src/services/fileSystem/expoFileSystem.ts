@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import type { FileStore, FileSystem } from './fileSystem';
@@ -7,8 +7,21 @@ function deleteIfExists(entry: Directory | File): void {
   if (entry.exists) entry.delete();
 }
 
-function createParentDirectory(file: File): void {
+export function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+async function createFile(file: File, writeFile: (file: File) => Promise<void>): Promise<void> {
+  createParentDirectory(file);
+  // A write alone would overwrite an existing file, whereas `create` throws.
+  file.create();
+  try {
+    await writeFile(file);
+  } catch (error) {
+    // A truncated file would pass `hasFile` and block a retry.
+    deleteIfExists(file);
+    throw error;
+  }
 }
 
 function createFileStore(root: Directory): FileStore {
@@ -16,19 +29,34 @@ function createFileStore(root: Directory): FileStore {
     hasFile: async (path) => new File(root, path).exists,
     getUri: async (path) => new File(root, path).uri,
     readBytes: async (path) => new File(root, path).bytes(),
-    async writeBytes(path, bytes) {
-      const file = new File(root, path);
-      createParentDirectory(file);
-      // `write` alone would overwrite an existing file, whereas `create` throws.
-      file.create();
+    async readRange(path, offset, byteCount) {
+      const handle = new File(root, path).open(FileMode.ReadOnly);
       try {
-        file.write(bytes);
-      } catch (error) {
-        // A truncated file would pass `hasFile` and block a retry.
-        deleteIfExists(file);
-        throw error;
+        handle.offset = offset;
+        return handle.readBytes(byteCount);
+      } finally {
+        handle.close();
       }
     },
+    async getFileByteCount(path) {
+      const file = new File(root, path);
+      return file.exists ? file.size : null;
+    },
+    async getDirectoryByteCount(directoryPath) {
+      const directory = new Directory(root, directoryPath);
+      return directory.exists ? (directory.size ?? 0) : 0;
+    },
+    writeStream: (path, writeContents) =>
+      createFile(new File(root, path), async (file) => {
+        const handle = file.open(FileMode.WriteOnly);
+        try {
+          await writeContents(async (bytes) => handle.writeBytes(bytes));
+        } finally {
+          handle.close();
+        }
+      }),
+    writeBytes: (path, bytes) =>
+      createFile(new File(root, path), async (file) => file.write(bytes)),
     async importFile(sourceUri, path) {
       const destination = new File(root, path);
       createParentDirectory(destination);

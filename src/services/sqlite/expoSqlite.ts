@@ -1,6 +1,6 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { Sqlite, SqlValue } from './sqlite';
+import type { SqlConnection, Sqlite, SqlValue } from './sqlite';
 
 async function executeQuery(
   database: SQLiteDatabase,
@@ -16,14 +16,23 @@ async function executeQuery(
   }
 }
 
+function createConnection(database: SQLiteDatabase): SqlConnection {
+  return {
+    executeScript: (sql) => database.execAsync(sql),
+    executeQuery: (sql, parameters) => executeQuery(database, sql, parameters),
+    close: () => database.closeAsync(),
+  };
+}
+
 /** Uses only the asynchronous API, and none of expo-sqlite's transaction helpers, which lack a lock. */
 export const expoSqlite: Sqlite = {
-  async openConnection(fileName) {
-    const database = await openDatabaseAsync(fileName);
-    return {
-      executeScript: (sql) => database.execAsync(sql),
-      executeQuery: (sql, parameters) => executeQuery(database, sql, parameters),
-      close: () => database.closeAsync(),
-    };
+  openConnection: async (fileName) => createConnection(await openDatabaseAsync(fileName)),
+  async openMemoryConnection(bytes) {
+    // Without this option expo-sqlite shares one connection between all in-memory databases.
+    const options = { useNewConnection: true };
+    const database = bytes
+      ? await deserializeDatabaseAsync(bytes, options)
+      : await openDatabaseAsync(':memory:', options);
+    return { ...createConnection(database), serializeDatabase: () => database.serializeAsync() };
   },
 };

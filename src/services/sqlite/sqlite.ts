@@ -9,7 +9,14 @@ export interface SqlConnection {
   close(): Promise<void>;
 }
 
+export interface MemoryConnection extends SqlConnection {
+  /** Returns the database as the bytes of a database file. */
+  serializeDatabase(): Promise<Uint8Array>;
+}
+
 export interface Sqlite {
   /** Opens the database named `fileName`, and creates it if it does not exist. */
   openConnection(fileName: string): Promise<SqlConnection>;
+  /** Opens a private in-memory database, which is empty or a copy of the file in `bytes`. */
+  openMemoryConnection(bytes?: Uint8Array): Promise<MemoryConnection>;
 }

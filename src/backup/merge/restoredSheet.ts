@@ -1,0 +1,23 @@
+import { findAcceptRefusal, isAcceptance } from '../../domain/qa';
+import { isIncomplete } from '../../domain/readiness';
+import type { Sheet } from '../../domain/sheet';
+import { serializeSheetContent } from '../../domain/sheetContent';
+import { canSign } from '../../domain/signature';
+import type { Cryptography } from '../../services/cryptography/cryptography';
+
+/** Removes an Accept, a Ready status or signatures that the sheet's own content does not allow. */
+export function withdrawUnearnedApprovals(sheet: Sheet): Sheet {
+  const isAcceptRefused = isAcceptance(sheet.recommendation) && findAcceptRefusal(sheet) !== null;
+  if (isAcceptRefused) return { ...sheet, recommendation: null, status: 'draft', signatures: [] };
+  if (sheet.status === 'ready' && isIncomplete(sheet)) {
+    return { ...sheet, status: 'draft', signatures: [] };
+  }
+  return canSign(sheet) ? sheet : { ...sheet, signatures: [] };
+}
+
+/** Leaves out the paths of photos, which can differ between phones that hold the same sheet. */
+export function hashSheetContent(cryptography: Cryptography, sheet: Sheet): Promise<string> {
+  const photos = sheet.photos.map((photo) => ({ ...photo, fileUri: '' }));
+  const content = serializeSheetContent({ ...withdrawUnearnedApprovals(sheet), photos });
+  return cryptography.computeSha256(new TextEncoder().encode(content));
+}
