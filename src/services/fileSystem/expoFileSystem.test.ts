@@ -39,6 +39,43 @@ describe.each([
     expect([...(await documents.readBytes('photos/a.jpg'))]).toEqual([1, 2, 3]);
   });
 
+  it('reads a range, up to the end of the file', async () => {
+    await documents.writeBytes('photos/a.jpg', BYTES);
+
+    expect([...(await documents.readRange('photos/a.jpg', 1, 10))]).toEqual([2, 3]);
+  });
+
+  it('writes appended chunks in order', async () => {
+    await cache.writeStream('shared/a.megohm', (append) => append(BYTES).then(() => append(BYTES)));
+
+    expect([...(await cache.readBytes('shared/a.megohm'))]).toEqual([1, 2, 3, 1, 2, 3]);
+  });
+
+  it('leaves no file after a failed stream', async () => {
+    const stream = cache.writeStream('a.megohm', async (append) => {
+      await append(BYTES);
+      throw new Error('Cancelled');
+    });
+
+    await expect(stream).rejects.toThrow('Cancelled');
+    expect(await cache.hasFile('a.megohm')).toBe(false);
+  });
+
+  it('measures a file, and gives null for a missing one', async () => {
+    await documents.writeBytes('photos/a.jpg', BYTES);
+
+    expect(await documents.getFileByteCount('photos/a.jpg')).toBe(3);
+    expect(await documents.getFileByteCount('photos/b.jpg')).toBeNull();
+  });
+
+  it('measures a directory tree, and gives 0 for a missing one', async () => {
+    await documents.writeBytes('photos/a.jpg', BYTES);
+    await documents.writeBytes('photos/2027/b.jpg', BYTES);
+
+    expect(await documents.getDirectoryByteCount('photos')).toBe(6);
+    expect(await documents.getDirectoryByteCount('logos')).toBe(0);
+  });
+
   it('moves an imported file out of the cache', async () => {
     await cache.writeBytes('picked.jpg', BYTES);
 

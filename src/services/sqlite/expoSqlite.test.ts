@@ -29,3 +29,9 @@ it('finalises a statement that fails', async () => {
   await expect(connection.executeQuery('DELETE FROM sheets', [])).rejects.toThrow('disk is full');
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
+
+it('gives each in-memory database a connection of its own', async () => {
+  await expoSqlite.openMemoryConnection();
+
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith(':memory:', { useNewConnection: true });
+});
