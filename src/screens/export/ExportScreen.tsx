@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import type { Handover } from '../../domain/handover';

@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { Section } from '../../components/Section';
