@@ -97,3 +97,12 @@ textarea:focus {
   font: 12px system-ui;
   transform: translateX(-50%);
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. With `display: none` its list rows would
+ * measure zero, and the list would mount every row to fill the viewport.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,6 +1,5 @@
 import { expoClipboard } from '../../src/services/clipboard/expoClipboard';
 import { expoCryptography } from '../../src/services/cryptography/expoCryptography';
-import { createExpoImageProcessor } from '../../src/services/imageProcessor/expoImageProcessor';
 import { createExpoPhotoPicker } from '../../src/services/photoPicker/expoPhotoPicker';
 import type { Services } from '../../src/services/services';
 import { expoSqlite } from '../../src/services/sqlite/expoSqlite';
@@ -9,6 +8,7 @@ import { previewCrashReporter } from './previewCrashReporter';
 import { previewDatabaseFiles } from './previewDatabaseFiles';
 import { previewFilePicker } from './previewFilePicker';
 import { previewFileSystem } from './previewFileSystem';
+import { previewImageProcessor } from './previewImageProcessor';
 import { previewPdfRenderer } from './previewPdfRenderer';
 import { previewSharing } from './previewSharing';
 import { previewUploader } from './previewUploader';
@@ -18,7 +18,6 @@ export function createPreviewServices(): Services {
   return {
     clipboard: expoClipboard,
     cryptography: expoCryptography,
-    imageProcessor: createExpoImageProcessor(previewFileSystem),
     photoPicker: createExpoPhotoPicker(),
     sqlite: expoSqlite,
 
@@ -27,6 +26,7 @@ export function createPreviewServices(): Services {
     filePicker: previewFilePicker,
     fileSystem: previewFileSystem,
     haptics: { playFeedback() {} },
+    imageProcessor: previewImageProcessor,
     pdfRenderer: previewPdfRenderer,
     secretStore: {
       getSecret: async (key) => localStorage.getItem(key),

@@ -8,6 +8,7 @@ import {
 } from 'expo-image-manipulator';
 
 import type { FileSystem } from '../fileSystem/fileSystem';
+import { computeScaledSize } from './computeScaledSize';
 import type { ImageProcessor } from './imageProcessor';
 
 type EncodeOptions = SaveOptions & { maxEdgePixels: number };
@@ -22,10 +23,11 @@ async function encodeImage(
   try {
     // A picker can report 0×0, so the size comes from the decoded image.
     original = await context.renderAsync();
-    if (Math.max(original.width, original.height) > maxEdgePixels) {
+    const size = computeScaledSize(original, maxEdgePixels);
+    const longEdge = original.width >= original.height ? 'width' : 'height';
+    if (size[longEdge] < original[longEdge]) {
       // Given one edge, `resize` keeps the aspect ratio.
-      const longEdge = original.width >= original.height ? 'width' : 'height';
-      scaled = await context.resize({ [longEdge]: Math.floor(maxEdgePixels) }).renderAsync();
+      scaled = await context.resize({ [longEdge]: size[longEdge] }).renderAsync();
     }
     return await (scaled ?? original).saveAsync(saveOptions);
   } finally {
