@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/server/findChromium';
 import { PREVIEW_PORT } from './dev/server/previewPort';
+import { DATABASE_URL, SERVER_PORT } from './e2e/support/handoverServer';
 
 const baseURL = `http://localhost:${PREVIEW_PORT}`;
 
@@ -21,5 +22,14 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
     screenshot: 'only-on-failure',
   },
-  webServer: [{ command: 'npm run serve:preview', url: baseURL }],
+  webServer: [
+    { command: 'npm run serve:preview', url: baseURL },
+    {
+      command: 'npm run --silent dev --prefix server',
+      url: `http://127.0.0.1:${SERVER_PORT}/health`,
+      env: { PORT: String(SERVER_PORT), DATABASE_URL },
+      // If PostgreSQL is unreachable, the server says so there.
+      stdout: 'pipe',
+    },
+  ],
 });

@@ -12,8 +12,8 @@ export const CONNECTION = {
   uploadKey: 'test-upload-key-0001',
 };
 
-/** Midday, so that it is the same date in nearly every time zone. */
-export const EXPIRES_AT = '2099-02-07T12:00:00.000Z';
+/** Given in local time, so that it displays the same in every time zone. */
+const EXPIRES_AT = new Date('2099-02-07T12:00').toISOString();
 
 export function createErrorResponse(status: number, code: Schemas['ErrorCode']) {
   return { status, body: JSON.stringify({ error: { code, message: code } }) };

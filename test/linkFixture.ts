@@ -14,7 +14,7 @@ export const ACKNOWLEDGEMENT: Acknowledgement = {
   name: 'Dana Whitlock',
   company: 'Acme Foods',
   comment: 'Relabel the isolator',
-  acknowledgedAt: '2027-01-10T12:00:00.000Z',
+  acknowledgedAt: new Date('2027-01-10T14:30').toISOString(),
 };
 
 export const PAST_INSTANT = '2020-03-01T12:00:00.000Z';

@@ -14,7 +14,7 @@ export const links = {
     keySaved: 'The key is stored securely on this phone. Leave this blank to keep it.',
     test: 'Test connection',
     connectedTitle: 'Connected',
-    connected: 'The server accepted the key. Both are saved.',
+    connected: 'The address and key are saved.',
     saveAnyway: 'Save anyway',
     savedUntested: 'Saved. Test the connection when you can reach the server.',
     saveFailed: "Couldn't save the server on this phone. Try again.",

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { CancellableProgress } from '../../components/CancellableProgress';
+import { Columns } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { ProgressStatus } from '../../components/ProgressStatus';
 import type { Handover } from '../../domain/handover';
 import { UnreadablePhotoError } from '../../export/pdf/printImages';
 import type { HandoverIssuer } from '../../hooks/useIssueHandover';
 import { useShareHandover } from '../../hooks/useShareExports';
 import { t } from '../../i18n';
+import { ShareLinkButton } from '../links/ShareLinkButton';
+import { UploadProgress } from '../links/UploadProgress';
+import type { LinkSharer } from '../links/useShareLink';
 
 function describeFailure(error: Error): string {
   if (!(error instanceof UnreadablePhotoError)) return t('handover.failure.general');
@@ -19,43 +21,43 @@ function describeFailure(error: Error): string {
 
 interface ExportFooterProps {
   issuer: HandoverIssuer;
+  linkSharer: LinkSharer;
   /** Runs after the commit and before the share sheet opens. */
   onIssued: (handover: Handover) => void;
 }
 
-/** The button that issues and shares a PDF, or the progress of the running export. */
-export function ExportFooter({ issuer, onIssued }: ExportFooterProps): ReactNode {
+/** The buttons that issue and share a PDF, or the progress of the running export or upload. */
+export function ExportFooter({ issuer, linkSharer, onIssued }: ExportFooterProps): ReactNode {
   const { progress, error, startExport, cancelExport } = issuer;
+  const { shareLink } = linkSharer;
   const sharing = useShareHandover();
 
-  function shareIssuedPdf(handover: Handover): void {
-    onIssued(handover);
-    sharing.mutate(handover);
+  function issueAndShare(shareHandover: (handover: Handover) => void): void {
+    startExport((handover) => {
+      onIssued(handover);
+      shareHandover(handover);
+    });
   }
 
   if (progress) {
-    return (
-      <Row>
-        <View style={styles.progress}>
-          <ProgressStatus label={progress.message} fraction={progress.fraction} />
-        </View>
-        <Button label={t('common.cancel')} variant="text" onPress={cancelExport} />
-      </Row>
-    );
+    const { message, fraction } = progress;
+    return <CancellableProgress label={message} fraction={fraction} onCancel={cancelExport} />;
   }
+  if (linkSharer.progress) return <UploadProgress {...linkSharer} />;
   return (
     <>
       {error && (
         <Notice tone="fail" title={t('handover.failure.title')} message={describeFailure(error)} />
       )}
-      <Button
-        label={t('handover.createPdf')}
-        icon="file-pdf-box"
-        isBusy={sharing.isPending}
-        onPress={() => startExport(shareIssuedPdf)}
-      />
+      <Columns>
+        <Button
+          label={t('handover.createPdf')}
+          icon="file-pdf-box"
+          isBusy={sharing.isPending}
+          onPress={() => issueAndShare(sharing.mutate)}
+        />
+        {shareLink && <ShareLinkButton onPress={() => issueAndShare(shareLink)} />}
+      </Columns>
     </>
   );
 }
-
-const styles = StyleSheet.create({ progress: { flex: 1 } });

@@ -7,11 +7,13 @@ import { listBlockers } from '../../domain/readiness';
 import { issueRevision } from '../../export/issueRevision';
 import { useRevisions } from '../../hooks/useHandovers';
 import { useIssueHandover } from '../../hooks/useIssueHandover';
+import { useLinkRefresh } from '../../hooks/useLinks';
 import { t } from '../../i18n';
 import type { EditorScreenProps } from '../../navigation/routes';
 import { useEditorActions, useSheet } from '../../providers/EditorProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { EditorSubScreen } from '../editor/EditorSubScreen';
+import { useShareLink } from '../links/useShareLink';
 import { ExportFooter } from './ExportFooter';
 import { ExportOptions } from './ExportOptions';
 import { OutcomeCard } from './OutcomeCard';
@@ -24,6 +26,8 @@ export function ExportScreen({ navigation }: EditorScreenProps<'Export'>): React
   const showToast = useShowToast();
   const latestRevision = useRevisions(sheet.id).data?.[0];
   const blockerCount = listBlockers(sheet).length;
+  const linkSharer = useShareLink();
+  useLinkRefresh({ sheetId: sheet.id });
 
   const issuer = useIssueHandover(async (job) => {
     if (!(await persistSheet())) throw new Error(`Sheet ${sheet.id} has unsaved edits`);
@@ -37,10 +41,15 @@ export function ExportScreen({ navigation }: EditorScreenProps<'Export'>): React
     showToast(t(`handover.export.${outcome}`, { revision: String(handover.revision) }));
   }
 
+  function cancelSharing(): void {
+    issuer.cancelExport();
+    linkSharer.cancelUpload();
+  }
+
   return (
     <EditorSubScreen
       title={t('editor.export')}
-      footer={<ExportFooter issuer={issuer} onIssued={announceRevision} />}
+      footer={<ExportFooter issuer={issuer} linkSharer={linkSharer} onIssued={announceRevision} />}
     >
       <OutcomeCard sheet={sheet} />
       {blockerCount > 0 && (
@@ -55,8 +64,8 @@ export function ExportScreen({ navigation }: EditorScreenProps<'Export'>): React
         </ListCard>
       )}
       <SummarySection sheet={sheet} />
-      <ExportOptions loadSheets={async () => [sheet]} onCostsChange={issuer.cancelExport} />
-      <RevisionsSection sheetId={sheet.id} />
+      <ExportOptions loadSheets={async () => [sheet]} onCostsChange={cancelSharing} />
+      <RevisionsSection sheetId={sheet.id} linkSharer={linkSharer} />
     </EditorSubScreen>
   );
 }

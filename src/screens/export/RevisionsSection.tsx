@@ -9,8 +9,14 @@ import { Text } from '../../components/Text';
 import { useRevisions } from '../../hooks/useHandovers';
 import { t } from '../../i18n';
 import { HandoverCard } from '../handoverLog/HandoverCard';
+import type { LinkSharer } from '../links/useShareLink';
 
-export function RevisionsSection({ sheetId }: { sheetId: string }): ReactNode {
+interface RevisionsSectionProps {
+  sheetId: string;
+  linkSharer: LinkSharer;
+}
+
+export function RevisionsSection({ sheetId, linkSharer }: RevisionsSectionProps): ReactNode {
   const { data: revisions, isPending, isError, refetch } = useRevisions(sheetId);
   const hint = revisions?.length ? t('handover.export.revisionsHint') : undefined;
 
@@ -35,7 +41,7 @@ export function RevisionsSection({ sheetId }: { sheetId: string }): ReactNode {
         </Card>
       )}
       {revisions?.map((handover) => (
-        <HandoverCard key={handover.id} handover={handover} />
+        <HandoverCard key={handover.id} handover={handover} linkSharer={linkSharer} />
       ))}
     </Section>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
-import { Row } from '../../components/Layout';
+import { Columns, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { Handover } from '../../domain/handover';
 import { joinParts } from '../../domain/text';
@@ -13,10 +13,18 @@ import { t } from '../../i18n';
 import { formatByteCount } from '../../i18n/formatByteCount';
 import { formatTimestamp } from '../../i18n/formatValues';
 import { SPACING } from '../../theme/tokens';
+import { HandoverLinks } from '../links/HandoverLinks';
+import { ShareLinkButton } from '../links/ShareLinkButton';
+import type { LinkSharer } from '../links/useShareLink';
 import { HandoverMenu, type HandoverProps } from './HandoverMenu';
 import { PackOutcomeRow, SheetOutcomeRow } from './Outcomes';
 
 const CHECKSUM_PREFIX_LENGTH = 8;
+
+interface HandoverCardProps extends HandoverProps {
+  /** Belongs to the screen, so that an upload outlives a card that scrolls out of view. */
+  linkSharer: LinkSharer;
+}
 
 function formatReference({ revision, sheets }: Handover): string {
   return revision === null
@@ -25,7 +33,8 @@ function formatReference({ revision, sheets }: Handover): string {
 }
 
 /** One entry of the handover log: a revision or a pack. */
-export function HandoverCard({ handover, onDeleted }: HandoverProps): ReactNode {
+export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardProps): ReactNode {
+  const { shareLink, progress } = linkSharer;
   const sharing = useShareHandover();
   const sheet = handover.sheets.find(({ id }) => id === handover.sheetId);
   const reference = formatReference(handover);
@@ -60,13 +69,19 @@ export function HandoverCard({ handover, onDeleted }: HandoverProps): ReactNode 
           {fileDetails}
         </Text>
       </View>
-      <Button
-        label={t('handover.card.shareAgain')}
-        icon="share-variant-outline"
-        variant="tonal"
-        isBusy={sharing.isPending}
-        onPress={() => sharing.mutate(handover)}
-      />
+      <Columns>
+        <Button
+          label={t('handover.card.shareAgain')}
+          icon="share-variant-outline"
+          variant="tonal"
+          isBusy={sharing.isPending}
+          onPress={() => sharing.mutate(handover)}
+        />
+        {shareLink && (
+          <ShareLinkButton isDisabled={progress !== null} onPress={() => shareLink(handover)} />
+        )}
+      </Columns>
+      <HandoverLinks handoverId={handover.id} />
     </Card>
   );
 }

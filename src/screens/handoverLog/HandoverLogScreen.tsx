@@ -5,12 +5,16 @@ import { EmptyState, ErrorState, LoadingState } from '../../components/EmptyStat
 import { useHandoverLog } from '../../hooks/useHandovers';
 import { t } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
+import { LinkRefreshBanner } from '../links/LinkRefreshBanner';
+import { UploadProgress } from '../links/UploadProgress';
+import { useShareLink } from '../links/useShareLink';
 import { StackScreen } from '../shared/StackScreen';
 import { CardList } from './CardList';
 import { HandoverCard } from './HandoverCard';
 
 export function HandoverLogScreen({ navigation }: RootScreenProps<'HandoverLog'>): ReactNode {
   const log = useHandoverLog();
+  const linkSharer = useShareLink();
   const hasEntries = log.isSuccess && log.data.length > 0;
 
   return (
@@ -18,6 +22,8 @@ export function HandoverLogScreen({ navigation }: RootScreenProps<'HandoverLog'>
       title={t('records.handoverLog')}
       subtitle={t('handover.log.subtitle')}
       isScrollable={!hasEntries}
+      banner={<LinkRefreshBanner />}
+      footer={linkSharer.progress && <UploadProgress {...linkSharer} />}
     >
       {log.isPending && <LoadingState />}
       {log.isError && (
@@ -39,7 +45,7 @@ export function HandoverLogScreen({ navigation }: RootScreenProps<'HandoverLog'>
       {hasEntries && (
         <CardList
           data={log.data}
-          renderCard={(handover) => <HandoverCard handover={handover} />}
+          renderCard={(handover) => <HandoverCard handover={handover} linkSharer={linkSharer} />}
           onEndReached={() => {
             if (log.hasNextPage) void log.fetchNextPage({ cancelRefetch: false });
           }}

@@ -7,6 +7,7 @@ import { useCopyText } from '../../hooks/useShareExports';
 import { t } from '../../i18n';
 import { useDialogs } from '../../providers/DialogProvider';
 import { useShowToast } from '../../providers/ToastProvider';
+import { useRevokeBeforeDeletion } from '../links/useRevokeBeforeDeletion';
 
 export interface HandoverProps {
   handover: Handover;
@@ -14,7 +15,8 @@ export interface HandoverProps {
 }
 
 export function HandoverMenu({ handover, onDeleted }: HandoverProps): ReactNode {
-  const { confirmDeletion, showDialog } = useDialogs();
+  const { showDialog } = useDialogs();
+  const { confirmAndRevoke } = useRevokeBeforeDeletion();
   const showToast = useShowToast();
   const copyChecksum = useCopyText(t('handover.card.checksumCopied'));
   const deletion = useDeletePack();
@@ -32,12 +34,12 @@ export function HandoverMenu({ handover, onDeleted }: HandoverProps): ReactNode 
   }
 
   async function deletePack(): Promise<void> {
-    const isConfirmed = await confirmDeletion({
+    const text = {
       title: t('handover.card.deleteTitle'),
       message: t('handover.card.deleteMessage', { title: handover.title }),
-    });
-    if (!isConfirmed) return;
+    };
     try {
+      if (!(await confirmAndRevoke({ handoverId: handover.id }, text))) return;
       await deletion.mutateAsync(handover.id);
       showToast(t('handover.card.packDeleted'));
       onDeleted?.();

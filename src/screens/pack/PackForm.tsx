@@ -17,6 +17,7 @@ import { ExportFooter } from '../export/ExportFooter';
 import { ExportOptions } from '../export/ExportOptions';
 import { CardList } from '../handoverLog/CardList';
 import { HandoverCard } from '../handoverLog/HandoverCard';
+import { useShareLink } from '../links/useShareLink';
 import { StackScreen } from '../shared/StackScreen';
 import { IncompleteNotice } from './IncompleteNotice';
 import { PackSheetCard } from './PackSheetCard';
@@ -29,10 +30,16 @@ export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
   const [issuedPack, setIssuedPack] = useState<Handover | null>(null);
   const sheetIds = sheets.map((sheet) => sheet.id);
   const issuer = useIssueHandover((job) => issuePack(job, { title, sheetIds }));
+  const linkSharer = useShareLink();
 
   function showPack(pack: Handover): void {
     setIssuedPack(pack);
     listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  function cancelSharing(): void {
+    issuer.cancelExport();
+    linkSharer.cancelUpload();
   }
 
   function loadSheets(): Promise<Sheet[]> {
@@ -43,7 +50,11 @@ export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
     <Stack>
       {issuedPack && (
         <Section title={t('handover.pack.issued')}>
-          <HandoverCard handover={issuedPack} onDeleted={() => setIssuedPack(null)} />
+          <HandoverCard
+            handover={issuedPack}
+            linkSharer={linkSharer}
+            onDeleted={() => setIssuedPack(null)}
+          />
         </Section>
       )}
       <Card>
@@ -55,7 +66,7 @@ export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
         />
       </Card>
       <IncompleteNotice sheets={sheets} />
-      <ExportOptions loadSheets={loadSheets} onCostsChange={issuer.cancelExport} />
+      <ExportOptions loadSheets={loadSheets} onCostsChange={cancelSharing} />
       <Section title={t('handover.pack.sheets')} />
     </Stack>
   );
@@ -65,7 +76,7 @@ export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
       title={t('report.pack.title')}
       subtitle={t('report.pack.sheetCount', { count: sheets.length })}
       isScrollable={false}
-      footer={<ExportFooter issuer={issuer} onIssued={showPack} />}
+      footer={<ExportFooter issuer={issuer} linkSharer={linkSharer} onIssued={showPack} />}
     >
       <CardList
         ref={listRef}
