@@ -5,7 +5,7 @@ export const backup = {
     lastBackup: 'Last backup',
     onlyHere: 'Your records are only on this phone',
     message:
-      'One file holds every sheet, photo, signature, issued PDF and setting. Save it somewhere other than this phone. Anyone who has the file can read it.',
+      'One file holds every sheet, photo, signature, issued PDF and setting. Save it somewhere other than this phone. Anyone with the file can read it.',
     action: 'Back up',
     progress: 'Making the backup',
     done: 'Backup file made',

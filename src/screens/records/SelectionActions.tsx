@@ -29,14 +29,12 @@ export function SelectionActions({ sheetIds }: { sheetIds: string[] }): ReactNod
       <Columns>
         <Button
           label={t('backup.share.action')}
-          icon="tray-arrow-up"
           variant="tonal"
           isDisabled={sheetIds.length === 0}
           onPress={shareTask.startTask}
         />
         <Button
           label={t('records.selection.createPack')}
-          icon="file-document-multiple-outline"
           isDisabled={sheetIds.length === 0}
           onPress={() => navigation.navigate('Pack', { sheetIds })}
         />
