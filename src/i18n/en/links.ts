@@ -43,10 +43,9 @@ export const links = {
   confirmUpload: {
     title: 'Upload this PDF?',
     contents:
-      '“{{title}}” ({{details}}) will be uploaded to {{host}}, with its title, site, sheet list, recommendations and result counts.',
+      '“{{title}}” ({{details}}) goes to {{host}}, with its site, sheet list, recommendations and result counts.',
     access: 'Anyone with the link can open it for {{dayCount}} days, or until you revoke it.',
-    retention:
-      "Then the PDF is deleted. The other details and the client's reply stay on the server.",
+    retention: 'Then the PDF is deleted. Those details and any reply stay on the server.',
     action: 'Upload and share',
   },
   existing: {
@@ -61,7 +60,7 @@ export const links = {
     progress: 'Uploading {{sent}} of {{total}}',
     finishing: 'Finishing the upload',
     cancelled: 'Upload cancelled',
-    done: 'The link is in the handover log',
+    done: 'Link made. Replies show in the handover log.',
     openSettings: 'Check server settings',
     sharePdf: 'Share the PDF instead',
   },

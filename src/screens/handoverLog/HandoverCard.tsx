@@ -69,7 +69,7 @@ export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardPr
           {fileDetails}
         </Text>
       </View>
-      <Columns>
+      <Columns minWidth={150}>
         <Button
           label={t('handover.card.shareAgain')}
           icon="share-variant-outline"

@@ -72,6 +72,8 @@ it('warns that the PDF of an unfinished upload may stay on the server', async ()
   await renderLinks(fixture, [...SHEET_STEPS, 'Delete']);
 
   expect(await screen.findByText("Couldn't clear an unfinished upload")).toBeOnTheScreen();
+  await pressButton('Cancel');
+  expect(await readLinksAfterRelaunch(fixture)).toMatchObject([{ status: 'uploading' }]);
 });
 
 it('deletes the upload key with all data', async () => {
