@@ -53,7 +53,17 @@ export async function renderEditor(
   return services;
 }
 
+/** React Native rejects text outside a <Text>, but the test renderer and the browser allow it. */
+function assertNoBareText() {
+  const views = screen.UNSAFE_root.findAll(
+    ({ type, children }) =>
+      String(type) !== 'Text' && children.some((child) => typeof child === 'string'),
+  );
+  expect(views.map(({ type }) => type)).toEqual([]);
+}
+
 export async function pressControl(role: string, name: string | RegExp) {
+  assertNoBareText();
   await user.press(await screen.findByRole(role, { name, disabled: false }));
 }
 

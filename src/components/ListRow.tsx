@@ -30,7 +30,7 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactNode {
   return (
-    <Touchable {...props} label={title} accessibilityHint={subtitle} style={styles.row}>
+    <Touchable {...props} label={title} accessibilityValue={{ text: subtitle }} style={styles.row}>
       {icon && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Text preset="strong" numberOfLines={4}>

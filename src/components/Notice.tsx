@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinParts } from '../domain/text';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/themedStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -24,10 +26,11 @@ interface NoticeProps extends PropsWithChildren {
 /** A tinted message within a screen's content. */
 export function Notice({ tone, title, message, children }: NoticeProps): ReactNode {
   const colors = useColors();
+  const isOutcome = tone === 'fail' || tone === 'pass';
+  useAnnouncement(isOutcome ? joinParts([title, message], '. ') : '');
   return (
     <View
       role={tone === 'fail' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors.tint[tone] }]}
     >
       <Icon name={ICONS[tone]} color={tone} />

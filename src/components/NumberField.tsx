@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { formatDecimal, parseNumberField, type NumberRules } from '../domain/decimal';
+import { joinParts } from '../domain/text';
 import { t } from '../i18n';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -9,20 +10,31 @@ type SharedProps = Pick<TextFieldProps, 'label' | 'suffix' | 'autoFocus' | 'erro
 };
 
 interface NumberTextFieldProps extends SharedProps {
+  /** Follows the message for invalid text. */
+  errorNote?: string;
   text: string;
   onChange: (text: string) => void;
 }
 
 /** A number field for a form that holds the text itself and parses it on submit. */
-export function NumberTextField({ text, rules, error, ...props }: NumberTextFieldProps): ReactNode {
+export function NumberTextField({
+  text,
+  rules,
+  error,
+  errorNote,
+  ...props
+}: NumberTextFieldProps): ReactNode {
   const parsed = parseNumberField(text, { ...rules, unit: props.suffix });
   return (
     <TextField
       {...props}
       value={text}
-      error={parsed.isValid ? error : t(`common.numberError.${parsed.error}`)}
+      error={
+        parsed.isValid
+          ? error
+          : joinParts([t(`common.numberError.${parsed.error}`), errorNote], '\n')
+      }
       inputMode={rules?.isInteger ? 'numeric' : 'decimal'}
-      selectTextOnFocus
       isCode
     />
   );
@@ -62,6 +74,11 @@ export function NumberField({ value, onChange, ...props }: NumberFieldProps): Re
     <NumberTextField
       {...props}
       text={draft?.text ?? (value === null ? '' : formatDecimal(value))}
+      errorNote={
+        value === null
+          ? t('common.notSavedBlank')
+          : t('common.notSavedValue', { value: formatDecimal(value) })
+      }
       onChange={handleChange}
       onBlur={() => draft && setLastDraft({ ...draft, initialValue: value })}
     />

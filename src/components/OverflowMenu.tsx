@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { t } from '../i18n';
@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text, type ColorName } from './Text';
 import { Touchable } from './Touchable';
+import { useAndroidBack } from './useAndroidBack';
 
 export interface MenuItem {
   label: string;
@@ -29,9 +30,15 @@ export function OverflowMenu({
   color,
 }: OverflowMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const anchor = (
-    <IconButton icon="dots-vertical" label={label} color={color} onPress={() => setIsOpen(true)} />
-  );
+  // Paper closes the menu on Android's back button, but lets the event go on to leave the screen.
+  useAndroidBack(isOpen, () => setIsOpen(false));
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  const anchor = <IconButton icon="dots-vertical" label={label} color={color} onPress={openMenu} />;
   // Every row of a list has a menu, so a closed one mounts only its button.
   if (!isOpen) return anchor;
 

@@ -50,7 +50,11 @@ export function PresetNumberField({
         <Chip
           label={t('common.other')}
           isSelected={isOther}
-          onPress={() => setIsOtherChosen(true)}
+          onPress={() => {
+            setIsOtherChosen(true);
+            // The preset no longer applies, even if nothing valid is typed in its place.
+            if (!isOther) onChange(null);
+          }}
         />
       </ChipGroup>
       {isOther && (

@@ -2,20 +2,24 @@ import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/themedStyles';
-import { CONTENT_COLUMN, SPACING } from '../theme/tokens';
+import { CONTENT_COLUMN, SIZE, SPACING } from '../theme/tokens';
 
 /** Keeps a field's error message or suggestions above the keyboard. */
-const KEYBOARD_CLEARANCE = 88;
+const KEYBOARD_CLEARANCE = 72;
+const FOOTER_HEIGHT = SIZE.button + SPACING.md * 2;
 
 export interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;
+  /** Set to false for a footer that is too tall to ride above the keyboard. */
+  isFooterSticky?: boolean;
   /** Set to false if the content is a list, which scrolls and pads itself. */
   isScrollable?: boolean;
   /** The tab bar below already covers the bottom safe area. */
@@ -27,6 +31,7 @@ export interface ScreenProps extends PropsWithChildren {
 export function Screen({
   header,
   footer,
+  isFooterSticky = true,
   isScrollable = true,
   isTab = false,
   scrollRef,
@@ -41,7 +46,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={KEYBOARD_CLEARANCE}
+          bottomOffset={KEYBOARD_CLEARANCE + (footer && isFooterSticky ? FOOTER_HEIGHT : 0)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, !footer && bottomPadding]}
         >
@@ -51,9 +56,13 @@ export function Screen({
         <View style={styles.fixedContent}>{children}</View>
       )}
       {footer ? (
-        <View style={styles.footer}>
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: insets.bottom }}
+          style={styles.footer}
+        >
           <View style={[styles.footerContent, bottomPadding]}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       ) : null}
     </View>
   );

@@ -64,7 +64,7 @@ export function SelectField<Value extends string>({
         closeOnBackPressed={Platform.OS === 'android'}
         zIndex={0}
         props={{
-          role: 'button',
+          accessibilityRole: 'button',
           'aria-label': `${label}, ${selectedLabel}`,
           'aria-expanded': isOpen,
         }}

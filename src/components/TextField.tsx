@@ -6,6 +6,7 @@ import { exceedsLength, MAX_TEXT_LENGTH } from '../domain/text';
 import { t } from '../i18n';
 import { createThemedStyles } from '../theme/themedStyles';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 type InputProps = Pick<
@@ -17,7 +18,6 @@ type InputProps = Pick<
   | 'onSubmitEditing'
   | 'placeholder'
   | 'secureTextEntry'
-  | 'selectTextOnFocus'
   | 'submitBehavior'
 >;
 
@@ -95,11 +95,7 @@ export function TextField({
           </Text>
         ) : null}
       </View>
-      {hasError && (
-        <Text preset="secondary" color="fail" aria-live="polite" style={styles.message}>
-          {message}
-        </Text>
-      )}
+      {hasError && <ErrorText message={message} />}
     </View>
   );
 }
@@ -119,5 +115,4 @@ const useStyles = createThemedStyles((colors) => ({
   input: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.md, backgroundColor: 'transparent' },
   underline: { display: 'none' },
   suffix: { paddingRight: SPACING.md },
-  message: { paddingHorizontal: SPACING.xs },
 }));

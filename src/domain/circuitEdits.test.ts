@@ -7,7 +7,7 @@ import {
   moveCircuit,
   updateCircuit,
 } from './circuitEdits';
-import { setReadingValue } from './readingEdits';
+import { setReadingLimit, setReadingValue } from './readingEdits';
 import type { Sheet } from './sheet';
 
 const board = appendCircuits(buildSheet(), [buildCircuit({ id: 'first' })], READING_CONTEXT);
@@ -41,6 +41,15 @@ it('tests each phase once the circuit is three-phase', () => {
   const { readings } = changeCircuit(board, { phaseCount: 3 });
   const loops = readings.filter(({ kind }) => kind === 'earthLoop');
   expect(loops.map(({ conductor }) => conductor)).toEqual(['L1–E', 'L2–E', 'L3–E']);
+});
+
+it('carries a typed limit over to the new phases', () => {
+  const passLimit = { limitType: 'max', limit: 0.3 } as const;
+  const limited = setReadingLimit(board, board.readings.at(-1)!.id, passLimit);
+  expect(changeCircuit(limited, { phaseCount: 3 }).readings.at(-1)).toMatchObject({
+    conductor: 'L3–E',
+    passLimit,
+  });
 });
 
 it('keeps only the entered readings of a circuit that is marked spare', () => {

@@ -13,6 +13,15 @@ function includesTest(tests: PlannedTest[], test: PlannedTest): boolean {
   );
 }
 
+/** Gives `test` the limit typed for the same test of its circuit, such as on another phase. */
+function inheritTypedLimit(test: PlannedTest, sheet: Sheet): PlannedTest {
+  const source = sheet.readings.find(
+    ({ circuitId, kind, limitBasis }) =>
+      circuitId === test.circuitId && kind === test.kind && limitBasis.source === 'entered',
+  );
+  return source ? { ...test, passLimit: source.passLimit, limitBasis: source.limitBasis } : test;
+}
+
 /** Appends `circuits`, each with blank readings for its usual tests. */
 export function appendCircuits(sheet: Sheet, circuits: Circuit[], context: ReadingContext): Sheet {
   const tests = circuits.flatMap((circuit) => planCircuitTests(circuit, sheet.voltageV));
@@ -56,9 +65,9 @@ export function updateCircuit(
     const hasEntry = hasValue(reading) || !isBlank(reading.note) || reading.retestOfId !== null;
     return hasEntry || !includesTest(obsoleteTests, reading);
   });
-  const newTests = plan.filter(
-    (test) => !includesTest(previousPlan, test) && !includesTest(readings, test),
-  );
+  const newTests = plan
+    .filter((test) => !includesTest(previousPlan, test) && !includesTest(readings, test))
+    .map((test) => inheritTypedLimit(test, sheet));
   const circuits = updateRow(sheet.circuits, circuitId, changes);
   return addReadings(applyChanges(sheet, { circuits, readings }), newTests, context);
 }

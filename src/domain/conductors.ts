@@ -21,6 +21,11 @@ export const POLARITY_CONDUCTORS: Record<PhaseCount, string> = { 1: 'L, N', 3: '
 
 export const EARTH_CONDUCTOR = 'Earth';
 
+/** Also recognises the forms that people type: "u-e", "V1/PE", "W to earth" or just "U". */
+export function isWindingConductor(conductor: string): boolean {
+  return /^[UVW]\d?([-–—/]|TO)?(E|PE|EARTH)?$/i.test(conductor.replace(/\s/g, ''));
+}
+
 export function hasWindings(equipmentType: EquipmentType): boolean {
   return equipmentType === 'motorCircuit' || equipmentType === 'generator';
 }

@@ -24,7 +24,6 @@ export function applyKey(valueText: string, key: Key): string {
     case 'comparator':
       return cycleComparator(text);
     case '.':
-      if (/[.,]/.test(text)) return text;
       return /\d/.test(text) ? `${text}.` : `${text}0.`;
     default:
       return text.length > MAX_NUMBER_LENGTH ? text : text + key;

@@ -91,6 +91,11 @@ export function isBeyondRange(measurement: Measurement): boolean {
   return measurement.type === 'overRange';
 }
 
+/** True if both limits are a maximum and `first` is the stricter. */
+export function isLowerMaximum(first: PassLimit | null, second: PassLimit | null): boolean {
+  return first?.limitType === 'max' && second?.limitType === 'max' && first.limit < second.limit;
+}
+
 export function evaluateMeasurement({
   valueText,
   unit,

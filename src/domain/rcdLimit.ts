@@ -1,4 +1,6 @@
+import type { Standard } from './earthLoopLimit';
 import type { PassLimit } from './measurement';
+import type { Protection } from './protection';
 
 export const RCD_TYPES = ['general', 'selective', 'typeI'] as const;
 export type RcdType = (typeof RCD_TYPES)[number];
@@ -24,6 +26,18 @@ const TRIP_TIMES_MS: Record<RcdType, Record<Exclude<RcdMultiple, 0.5>, PassLimit
     5: { limitType: 'max', limit: 40 },
   },
 };
+
+const MAX_TYPE_I_RATING_MA = 10;
+
+/** An unnamed RCD counts as general. Under AS/NZS 3000, one of up to 10 mA is Type I. */
+export function resolveRcdType(
+  { rcdType, rcdRatingMa }: Protection,
+  standard: Standard | null,
+): RcdType {
+  const hasTypeIRating = rcdRatingMa !== null && rcdRatingMa <= MAX_TYPE_I_RATING_MA;
+  if (rcdType === 'general' && standard === 'asnzs3000' && hasTypeIRating) return 'typeI';
+  return rcdType ?? 'general';
+}
 
 export function getRcdLimit(rcdType: RcdType, multiple: RcdMultiple): PassLimit {
   return multiple === 0.5 ? { limitType: 'noTrip' } : TRIP_TIMES_MS[rcdType][multiple];

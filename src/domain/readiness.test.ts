@@ -16,6 +16,11 @@ it.each<[string, string, Partial<Sheet>]>([
   ['no readings', 'noReadings', { readings: [] }],
   ['invalid text', 'unresolvedReading', { readings: buildReadings('250', '1,200') }],
   ['a range across the limit', 'unresolvedReading', { readings: buildReadings('250', '>0.5') }],
+  [
+    'an override whose reason was erased',
+    'missingOverrideReason',
+    { readings: [buildReading({ valueText: '0.4', overrideResult: 'pass' })] },
+  ],
   ['Accept with no pass', 'noPassedReading', { readings: buildReadings('LIM') }],
   [
     'an unanswered item',
@@ -46,7 +51,7 @@ it.each<[string, Partial<Sheet>]>([
   ],
   [
     'an overridden range',
-    { readings: [buildReading({ valueText: '>0.5', overrideResult: 'pass' })] },
+    { readings: [buildReading({ valueText: '>0.5', overrideResult: 'pass', note: 'Agreed' })] },
   ],
 ])('allows %s', (_, fields) => {
   expect(listBlockers(buildCompleteSheet(fields))).toEqual([]);

@@ -12,6 +12,7 @@ export type Blocker =
   | { type: 'missingSafetyCheck'; check: SafetyCheck }
   | { type: 'noReadings' }
   | { type: 'unresolvedReading'; reading: Reading }
+  | { type: 'missingOverrideReason'; reading: Reading }
   | { type: 'noPassedReading' }
   | { type: 'unansweredQaItem'; item: QaItem }
   | { type: 'missingRecommendation' }
@@ -31,9 +32,13 @@ function listSafetyBlockers(sheet: Sheet): Blocker[] {
 
 function listReadingBlockers(sheet: Sheet): Blocker[] {
   if (sheet.readings.length === 0) return [{ type: 'noReadings' }];
-  const blockers: Blocker[] = getCurrentReadings(sheet.readings)
-    .filter(isUnresolved)
-    .map((reading) => ({ type: 'unresolvedReading', reading }));
+  const blockers: Blocker[] = [];
+  for (const reading of getCurrentReadings(sheet.readings)) {
+    if (isUnresolved(reading)) blockers.push({ type: 'unresolvedReading', reading });
+    if (reading.overrideResult !== null && isBlank(reading.note)) {
+      blockers.push({ type: 'missingOverrideReason', reading });
+    }
+  }
   if (isAcceptance(sheet.recommendation) && countResults(sheet.readings).pass === 0) {
     blockers.push({ type: 'noPassedReading' });
   }

@@ -66,7 +66,7 @@ export interface Reading {
 
 /** What to measure. */
 export type PlannedTest = Pick<Reading, 'kind' | 'conductor'> &
-  Partial<Pick<Reading, 'circuitId' | 'testVoltageV' | 'limitBasis'>>;
+  Partial<Pick<Reading, 'circuitId' | 'testVoltageV' | 'rcdMultiple' | 'passLimit' | 'limitBasis'>>;
 
 export const TEST_VOLTAGES_V = [250, 500, 1000] as const;
 

@@ -8,6 +8,7 @@ import {
   setReadingLimit,
   setReadingNote,
   setReadingValue,
+  setTestVoltage,
 } from './readingEdits';
 import { countResults } from './readingResult';
 import type { SheetEdit } from './sheetEdit';
@@ -22,6 +23,11 @@ describe('an override', () => {
   it('replaces the computed result', () => {
     const sheet = setOverride(buildFailedSheet({ note: 'Agreed' }), 'failed', 'pass');
     expect(countResults(sheet.readings)).toEqual({ pass: 1, fail: 0, notTested: 0, overridden: 1 });
+  });
+
+  it('stays while its reason is being reworded', () => {
+    const sheet = buildFailedSheet({ valueText: '250', overrideResult: 'fail', note: 'Unstable' });
+    expect(countResults(setReadingNote(sheet, 'failed', '').readings).fail).toBe(1);
   });
 
   it.each([
@@ -39,7 +45,6 @@ describe('an override', () => {
       'the limit changes',
       (sheet) => setReadingLimit(sheet, 'failed', { limitType: 'min', limit: 2 }),
     ],
-    ['its reason is erased', (sheet) => setReadingNote(sheet, 'failed', '')],
   ])('is cleared when %s', (_, edit) => {
     expect(edit(buildFailedSheet(OVERRIDDEN)).readings[0]?.overrideResult).toBeNull();
   });
@@ -82,6 +87,7 @@ describe('a retest', () => {
     ['editing the failed value', (sheet) => setReadingValue(sheet, 'failed', { valueText: '9' })],
     ['deleting the failed reading', (sheet) => deleteReading(sheet, 'failed')],
     ['moving to another conductor', (sheet) => setReadingConductor(sheet, 'retest', 'L–N')],
+    ['a lower test voltage', (sheet) => setTestVoltage(sheet, 'retest', 50)],
     ['a second retest of the same reading', (sheet) => addRetest(sheet, 'failed', 'second')],
   ])('rules out %s', (_, edit) => {
     expect(edit(pending)).toBe(pending);

@@ -1,4 +1,4 @@
-import type { Threshold } from './measurement';
+import { isLowerMaximum, type Threshold } from './measurement';
 import type { RcdMultiple } from './rcdLimit';
 import {
   createReading,
@@ -48,11 +48,17 @@ export function setReadingValue(sheet: Sheet, readingId: string, value: ReadingV
   return edited === sheet ? sheet : { ...edited, lastReadingId: readingId };
 }
 
-/** A retest keeps the conductor that failed, so that a pass elsewhere cannot supersede it. */
+/** A retest keeps the set-up that failed, so that a pass in another test cannot supersede it. */
+function editTestSetup(
+  sheet: Sheet,
+  readingId: string,
+  edit: (reading: Reading) => Reading,
+): Sheet {
+  return editReading(sheet, readingId, (reading) => (reading.retestOfId ? reading : edit(reading)));
+}
+
 export function setReadingConductor(sheet: Sheet, readingId: string, conductor: string): Sheet {
-  return editReading(sheet, readingId, (reading) =>
-    reading.retestOfId ? reading : applyChanges(reading, { conductor }),
-  );
+  return editTestSetup(sheet, readingId, (reading) => applyChanges(reading, { conductor }));
 }
 
 export function setTestVoltage(
@@ -60,15 +66,19 @@ export function setTestVoltage(
   readingId: string,
   testVoltageV: number | null,
 ): Sheet {
-  return editReading(sheet, readingId, (reading) => applyChanges(reading, { testVoltageV }));
+  return editTestSetup(sheet, readingId, (reading) => applyChanges(reading, { testVoltageV }));
 }
 
-/** Another multiple is another test, so a limit typed for the previous one is replaced. */
+/** Another multiple is another test, so a typed limit stays only if it is the stricter one. */
 export function setRcdMultiple(sheet: Sheet, readingId: string, rcdMultiple: RcdMultiple): Sheet {
-  return editReading(sheet, readingId, (reading) => {
-    if (reading.retestOfId || reading.rcdMultiple === rcdMultiple) return reading;
+  return editTestSetup(sheet, readingId, (reading) => {
+    if (reading.rcdMultiple === rcdMultiple) return reading;
     const changed = { ...reading, rcdMultiple };
-    return applyLimit(changed, deriveLimit(changed, sheet));
+    const derived = deriveLimit(changed, sheet);
+    const keepsTypedLimit =
+      reading.limitBasis.source === 'entered' &&
+      isLowerMaximum(reading.passLimit, derived.passLimit);
+    return keepsTypedLimit ? changed : applyLimit(changed, derived);
   });
 }
 
@@ -90,11 +100,8 @@ export function setReadingLimit(
   });
 }
 
-/** The note is the reason for an override, so a blank note clears the override. */
 export function setReadingNote(sheet: Sheet, readingId: string, note: string): Sheet {
-  return editReading(sheet, readingId, (reading) =>
-    applyChanges(reading, isBlank(note) ? { note, overrideResult: null } : { note }),
-  );
+  return editReading(sheet, readingId, (reading) => applyChanges(reading, { note }));
 }
 
 /** A test that was not done has no result to override. */

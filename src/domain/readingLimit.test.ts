@@ -88,8 +88,24 @@ describe('RCD trip', () => {
     expect(getResult(editReading(RCD, testAtFiveTimes))).toBe('fail');
   });
 
-  it('drops a limit that was typed for another multiple', () => {
+  it('drops a looser limit that was typed for another multiple', () => {
     expect(getResult(editReading(RCD, enterLimit(200), testAtFiveTimes))).toBe('fail');
+  });
+
+  it('keeps a typed limit that is stricter than that of the new multiple', () => {
+    expect(editReading(RCD, enterLimit(30), testAtFiveTimes).passLimit).toMatchObject({
+      limit: 30,
+    });
+  });
+
+  it('keeps a default that is stricter than the general table', () => {
+    const defaultLimit = { limitType: 'max', limit: 30 } as const;
+    expect(editReading({ ...RCD, defaultLimit }, testAtFiveTimes).passLimit).toEqual(defaultLimit);
+  });
+
+  it('holds a 10 mA RCD to the Type I time under AS/NZS 3000', () => {
+    const protection = buildProtection({ rcdType: 'general', rcdRatingMa: 10 });
+    expect(editReading(RCD, setFields({ protection })).passLimit).toMatchObject({ limit: 40 });
   });
 
   it('keeps the minimum time of a selective RCD under a typed maximum', () => {
@@ -102,9 +118,12 @@ describe('RCD trip', () => {
 describe('insulation resistance', () => {
   const MOTOR = setFields({ equipmentType: 'motorCircuit' });
 
-  it('needs 5 MΩ on a motor winding', () => {
-    expect(editReading({ conductor: 'U–E' }, MOTOR).passLimit).toMatchObject({ limit: 5 });
-  });
+  it.each(['U–E', 'u-e ', 'V1/PE', 'W to earth'])(
+    'needs 5 MΩ on the motor winding %j',
+    (conductor) => {
+      expect(editReading({ conductor }, MOTOR).passLimit).toMatchObject({ limit: 5 });
+    },
+  );
 
   it('keeps a default that is stricter than the motor minimum', () => {
     const defaultLimit = { limitType: 'min', limit: 100 } as const;

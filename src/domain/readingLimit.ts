@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
-import { WINDING_CONDUCTORS } from './conductors';
+import { isWindingConductor } from './conductors';
 import { computeEarthLoopLimit, supportsEarthLoopFormula } from './earthLoopLimit';
+import { isLowerMaximum } from './measurement';
 import type { Protection } from './protection';
-import { getRcdLimit } from './rcdLimit';
+import { getRcdLimit, resolveRcdType } from './rcdLimit';
 import type { Reading } from './reading';
 import { applyChanges, findRow, mapRows } from './rows';
 import type { Sheet } from './sheet';
@@ -27,7 +28,7 @@ function getDefaultLimit(reading: Reading): LimitFields {
 
 function deriveInsulationLimit(reading: Reading, sheet: Sheet): LimitFields {
   const isMotorWinding =
-    sheet.equipmentType === 'motorCircuit' && WINDING_CONDUCTORS.includes(reading.conductor);
+    sheet.equipmentType === 'motorCircuit' && isWindingConductor(reading.conductor);
   const defaultMegohms = reading.defaultLimit?.limit ?? 0;
   if (isMotorWinding && defaultMegohms < MOTOR_WINDING_MINIMUM_MEGOHMS) {
     return {
@@ -72,11 +73,15 @@ export function deriveDeviceLimit(protection: Protection, sheet: Sheet): LimitFi
   };
 }
 
-function deriveRcdLimit(reading: Reading, protection: Protection): LimitFields {
+function deriveRcdLimit(reading: Reading, protection: Protection, sheet: Sheet): LimitFields {
   const multiple = reading.rcdMultiple ?? 1;
-  if (protection.rcdType === null && multiple === 1) return getDefaultLimit(reading);
-  const rcdType = protection.rcdType ?? 'general';
-  return { passLimit: getRcdLimit(rcdType, multiple), limitBasis: { source: 'rcd', rcdType } };
+  const rcdType = resolveRcdType(protection, sheet.standard);
+  const passLimit = getRcdLimit(rcdType, multiple);
+  const usesDefault =
+    protection.rcdType === null &&
+    (multiple === 1 || isLowerMaximum(reading.defaultLimit, passLimit));
+  if (usesDefault) return getDefaultLimit(reading);
+  return { passLimit, limitBasis: { source: 'rcd', rcdType } };
 }
 
 /** Returns the limit that applies to `reading` when the user has not typed one. */
@@ -88,7 +93,7 @@ export function deriveLimit(reading: Reading, sheet: Sheet): LimitFields {
     case 'earthLoop':
       return deriveDeviceLimit(protection, sheet) ?? getDefaultLimit(reading);
     case 'rcdTrip':
-      return deriveRcdLimit(reading, protection);
+      return deriveRcdLimit(reading, protection, sheet);
     case 'continuity':
     case 'polarity':
       return getDefaultLimit(reading);

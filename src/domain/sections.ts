@@ -30,6 +30,7 @@ export const SECTION_BY_BLOCKER: Record<Blocker['type'], Section> = {
   missingSafetyCheck: 'Safety',
   noReadings: 'Readings',
   unresolvedReading: 'Readings',
+  missingOverrideReason: 'Readings',
   noPassedReading: 'Readings',
   unansweredQaItem: 'QA',
   missingRecommendation: 'QA',

@@ -8,7 +8,10 @@ export function useUndoToast(): (message: string, onUndo: () => void) => void {
   const showToast = useShowToast();
   const hideToast = useRef<() => void>(null);
   useFocusEffect(useCallback(() => () => hideToast.current?.(), []));
-  return (message, onUndo) => {
-    hideToast.current = showToast(message, onUndo);
-  };
+  return useCallback(
+    (message, onUndo) => {
+      hideToast.current = showToast(message, onUndo);
+    },
+    [showToast],
+  );
 }

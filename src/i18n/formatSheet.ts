@@ -32,7 +32,8 @@ export function formatBlocker(blocker: Blocker, sheet: Sheet): string {
     case 'missingSafetyCheck':
       return t(`terms.blocker.${blocker.check}`);
     case 'unresolvedReading':
-      return t('terms.blocker.unresolvedReading', {
+    case 'missingOverrideReason':
+      return t(`terms.blocker.${blocker.type}`, {
         reading: formatReadingName(blocker.reading, sheet.circuits),
       });
     case 'unansweredQaItem':

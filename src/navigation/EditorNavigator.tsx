@@ -30,12 +30,7 @@ export function EditorNavigator(): ReactNode {
       <Stack.Screen name="SheetProtection" component={SheetProtectionScreen} />
       <Stack.Screen name="Defect" component={DefectScreen} />
       <Stack.Screen name="Photo" component={PhotoScreen} />
-      {/* A stroke from left to right must not start the back swipe. */}
-      <Stack.Screen
-        name="Signature"
-        component={SignatureScreen}
-        options={{ gestureEnabled: false }}
-      />
+      <Stack.Screen name="Signature" component={SignatureScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
     </Stack.Navigator>
   );

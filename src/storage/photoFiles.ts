@@ -16,7 +16,7 @@ export async function isStorageLow(fileSystem: FileSystem): Promise<boolean> {
 
 /** Stores a scaled JPEG copy of a picked image and deletes the original. The caller adds the row. */
 export async function storePhotoFile(
-  { cryptography, fileSystem, imageProcessor }: Services,
+  { crashReporter, cryptography, fileSystem, imageProcessor }: Services,
   storage: Storage,
   sourceUri: string,
 ): Promise<Photo> {
@@ -24,7 +24,10 @@ export async function storePhotoFile(
   const id = cryptography.createId();
   const fileUri = `${DIRECTORIES.photos}/${id}.jpg`;
   await storage.documents.importFile(uri, fileUri);
-  await fileSystem.deleteTemporaryFile(sourceUri);
+  // The photo is stored, so a failure to delete the original must not lose it.
+  await fileSystem
+    .deleteTemporaryFile(sourceUri)
+    .catch((error) => crashReporter.reportError(error));
   return { id, fileUri, caption: '', takenAt: createTimestamp(), width, height };
 }
 

@@ -29,6 +29,8 @@ export const common = {
   actionFailed: "That didn't work. Try again.",
   saveStatus: { saved: 'Saved', saving: 'Saving', failed: 'Not saved' },
   textTooLong: 'Too long. Keep it to {{maxLength}} characters.',
+  notSavedBlank: '(still saved as blank)',
+  notSavedValue: '(still saved as {{value}})',
   numberError: {
     notANumber: 'Enter a number, such as 0.25',
     negative: "This can't be negative",

@@ -31,6 +31,8 @@ export const qa = {
     sign: 'Sign',
     missingName: 'Enter the name of the person signing',
     missingStrokes: 'Draw the signature in the box',
+    confirmDiscard: 'Leave without signing?',
+    discard: 'Discard signature',
     remove: 'Remove signature',
     confirmRemoval: 'Remove this signature?',
   },

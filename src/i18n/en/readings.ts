@@ -28,6 +28,7 @@ export const readings = {
     testCurrent: 'Test current',
     limit: 'Limit',
     editLimit: 'Edit limit, {{limit}}, {{basis}}',
+    replaced: 'Replaced {{value}}',
     next: 'Next',
     nextKind: 'Now testing {{kind}}',
     repeat: 'Repeat {{value}}',
@@ -77,6 +78,11 @@ export const readings = {
     keptOnRecord: 'This result stays on the record and prints in the PDF.',
     openRetest: 'Open the retest',
     defectDescription: '{{name}} failed: {{value}}',
+  },
+  multiple: {
+    title: 'Was {{value}} measured at {{multiple}}?',
+    change: 'Yes, correct this reading',
+    add: 'No, add a {{multiple}} reading',
   },
   details: { title: 'Reading details', usualConductors: 'Usual conductors' },
   limit: {

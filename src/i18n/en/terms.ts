@@ -111,6 +111,7 @@ export const terms = {
     testerProved: 'Confirm tester proved before/after',
     noReadings: 'Add at least one reading',
     unresolvedReading: "Fix a reading that can't be judged: {{reading}}",
+    missingOverrideReason: 'Give a reason for the override: {{reading}}',
     noPassedReading: 'Record a reading that passes before accepting',
     unansweredQaItem: 'Answer “{{item}}”',
     missingRecommendation: 'Choose a recommendation',

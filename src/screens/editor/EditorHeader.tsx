@@ -37,7 +37,6 @@ export function EditorHeader(): ReactNode {
 
   return (
     <>
-      {' '}
       <Header
         title={isNew ? t('editor.newSheet') : formatSheetTitle(sheet)}
         subtitle={joinParts([t(`terms.status.${sheet.status}`), sheet.site])}

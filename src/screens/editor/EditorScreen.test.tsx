@@ -133,7 +133,7 @@ describe('Estimate', () => {
   it('names the cause of a fractional quantity', async () => {
     await renderEditor(buildSheet({ parts }), 'Estimate');
     await fillField('Quantity', '1.5');
-    expect(await screen.findByText('Enter a whole number')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter a whole number (still saved as 2)')).toBeOnTheScreen();
   });
 
   it('does not keep a value that was typed on the way to invalid text', async () => {

@@ -16,7 +16,8 @@ export interface PhotoAdder {
 /** Picks photos for the open sheet. With `defectId` it picks one and links it to that defect. */
 export function useAddPhotos(defectId: string | null): PhotoAdder {
   const sheetId = useEditorState((state) => state.sheet.id);
-  const { flushEdits } = useEditorActions();
+  const isDraft = useEditorState((state) => state.sheet.status === 'draft');
+  const { flushEdits, requestEdit } = useEditorActions();
   const { updateSettings, flushSettings } = useSettingsActions();
   const pickPhotos = usePickPhotos({ allowsMultiple: defectId === null });
   const { progress, importPhotos } = useImportPhotos();
@@ -26,6 +27,8 @@ export function useAddPhotos(defectId: string | null): PhotoAdder {
 
   const { mutate } = useMutation({
     async mutationFn(source: PhotoSource) {
+      // Asked after the camera, a dismissed warning would discard the only copy of the photo.
+      if (!isDraft && !(await requestEdit((sheet) => ({ ...sheet, status: 'draft' })))) return;
       // Android can kill the app behind the camera, so everything is stored first.
       if (!(await flushEdits())) {
         showToast(t('evidence.photos.saveFirst'));

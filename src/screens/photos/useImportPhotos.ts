@@ -6,7 +6,6 @@ import { useDialogs } from '../../providers/DialogProvider';
 import { useEditorActions } from '../../providers/EditorProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useStorage } from '../../providers/StorageProvider';
-import { deleteFiles } from '../../storage/deletion';
 import { storePhotoFile } from '../../storage/photoFiles';
 
 export interface ImportProgress {
@@ -35,11 +34,7 @@ export function useImportPhotos(): PhotoImporter {
       setProgress({ label, fraction: index / uris.length });
       try {
         const photo = await storePhotoFile(services, storage, uri);
-        const isAdded = await requestEdit((sheet) => addPhoto(sheet, photo, defectId));
-        if (!isAdded) {
-          await deleteFiles(storage.documents, [photo.fileUri]);
-          break;
-        }
+        await requestEdit((sheet) => addPhoto(sheet, photo, defectId));
       } catch (error) {
         services.crashReporter.reportError(error);
         failureCount += 1;

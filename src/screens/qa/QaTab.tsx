@@ -31,7 +31,7 @@ export function QaTab(): ReactNode {
 
   function jumpToBlocker(blocker: Blocker): void {
     const section = SECTION_BY_BLOCKER[blocker.type];
-    if (blocker.type === 'unresolvedReading') {
+    if ('reading' in blocker) {
       navigation.navigate('Reading', { readingId: blocker.reading.id });
     } else if (section === 'QA') {
       scrollToTarget(blocker.type === 'unansweredQaItem' ? blocker.item.id : 'recommendation');

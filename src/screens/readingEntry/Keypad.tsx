@@ -37,6 +37,8 @@ export const Keypad = memo(function Keypad({ isRcd, nextLabel, entry }: KeypadPr
 
   // A double tap on a list row must not append a digit to the reading that it opens.
   const { isLocked } = useDoubleTapGuard({ startsLocked: true });
+  // A skipped circuit would put every later value on the wrong way.
+  const nextGuard = useDoubleTapGuard();
 
   function renderKey(key: Key): ReactNode {
     const isFunction = key.length > 1;
@@ -77,7 +79,11 @@ export const Keypad = memo(function Keypad({ isRcd, nextLabel, entry }: KeypadPr
         {renderKey(isRcd ? 'No trip' : 'OL')}
         <Touchable
           label={nextLabel}
-          onPress={entry.advanceReading}
+          disabled={nextGuard.isLocked}
+          onPress={() => {
+            nextGuard.lockControl();
+            entry.advanceReading();
+          }}
           style={[styles.key, styles.nextKey]}
         >
           <Text preset="cardTitle" color="onPrimary" allowFontScaling={false}>

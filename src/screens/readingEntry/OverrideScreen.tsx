@@ -4,6 +4,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { ErrorText } from '../../components/ErrorText';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { RESULT_APPEARANCE } from '../../components/stateAppearance';
@@ -65,9 +66,7 @@ export function OverrideScreen({ route, navigation }: EditorScreenProps<'Overrid
           onChange={setChosenResult}
         />
         {showsErrors && chosenResult === null && (
-          <Text preset="secondary" color="fail" aria-live="polite">
-            {t('readings.override.missingResult')}
-          </Text>
+          <ErrorText message={t('readings.override.missingResult')} />
         )}
         <TextField
           label={t('readings.override.reason')}

@@ -51,7 +51,7 @@ export function ReadingDetailsScreen({ route }: EditorScreenProps<'ReadingDetail
         </Card>
       )}
       <Card>
-        {reading.kind === 'insulationResistance' && (
+        {reading.kind === 'insulationResistance' && reading.retestOfId === null && (
           <NumberField
             label={t('readings.entry.testVoltage')}
             suffix="V"

@@ -17,11 +17,25 @@ it('explains the result of a value typed on the keypad', async () => {
   expect(await screen.findByText('Below the 1 MΩ minimum')).toBeOnTheScreen();
 });
 
+it('replaces an earlier value instead of appending to it', async () => {
+  await openReading({ valueText: '>999' });
+  await pressButton('Decimal point');
+  await pressButton('4');
+  expect(screen.getByLabelText('Measured value')).toHaveDisplayValue('0.4');
+});
+
+it('brings a replaced value back with Undo', async () => {
+  await openReading({ valueText: '>999' });
+  await pressButton('4');
+  await pressButton('Undo');
+  expect(screen.getByLabelText('Measured value')).toHaveDisplayValue('>999');
+});
+
 it('announces the result', async () => {
   await openReading();
   await fillField('Measured value', '250');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'L–E. Pass. Meets the 1 MΩ minimum',
+    'L–E. 250 MΩ. Pass. Meets the 1 MΩ minimum',
   );
 });
 
@@ -43,6 +57,14 @@ it('passes No trip at half the rated current', async () => {
   await pressControl('radio', '×½');
   await pressButton('No trip');
   expect(await screen.findByText('Pass')).toBeOnTheScreen();
+});
+
+it('keeps a failure at ×1 when the fitter moves on to ×½', async () => {
+  await openReading({ kind: 'rcdTrip', valueText: 'No trip' });
+  await pressControl('radio', '×½');
+  await pressButton('No, add a ×½ reading');
+  await pressButton('Close');
+  expect(await screen.findByRole('button', { name: /No trip, Fail/ })).toBeOnTheScreen();
 });
 
 it('fills in the description of a defect logged from a failure', async () => {

@@ -70,6 +70,7 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
         <ReadingMenu reading={reading} onUseKeyboard={() => setKeyboardReadingId(readingId)} />
       }
       footer={footer}
+      isFooterSticky={false}
     >
       {!isCompact && conductorChips}
       <ValueCard reading={reading} entry={entry} usesKeyboard={keyboardReadingId === readingId} />

@@ -6,26 +6,20 @@ import { ChoiceGroup, type Choice } from '../../components/ChoiceGroup';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { RCD_MULTIPLES } from '../../domain/rcdLimit';
 import { TEST_VOLTAGES_V, UNIT_BY_KIND } from '../../domain/reading';
 import type { MeasuredKind, Reading } from '../../domain/reading';
-import { setRcdMultiple, setTestVoltage } from '../../domain/readingEdits';
+import { setTestVoltage } from '../../domain/readingEdits';
 import { t } from '../../i18n';
-import {
-  formatLimitBasis,
-  formatPassLimit,
-  formatRcdMultiple,
-  formatTestSetting,
-} from '../../i18n/formatReading';
+import { formatLimitBasis, formatPassLimit, formatTestSetting } from '../../i18n/formatReading';
 import { useEditorNavigation } from '../../navigation/routes';
 import { useEditorActions } from '../../providers/EditorProvider';
 import { SIZE, SPACING } from '../../theme/tokens';
+import { RcdMultipleChoices } from './RcdMultipleChoices';
 
 const VOLTAGE_CHOICES: Choice<number | 'other'>[] = TEST_VOLTAGES_V.map((value) => ({
   value,
   label: `${value} V`,
 }));
-const MULTIPLE_CHOICES = RCD_MULTIPLES.map((value) => ({ value, label: formatRcdMultiple(value) }));
 
 interface TestSettingsCardProps {
   reading: Reading;
@@ -51,7 +45,9 @@ export function TestSettingsCard({ reading, kind }: TestSettingsCardProps): Reac
     }
   }
 
-  const hasChoices = kind === 'insulationResistance' || kind === 'rcdTrip';
+  // A retest repeats the test that failed, so its setting is fixed.
+  const hasChoices =
+    reading.retestOfId === null && (kind === 'insulationResistance' || kind === 'rcdTrip');
   return (
     <Card style={[styles.card, !hasChoices && styles.limitOnly]}>
       <Touchable
@@ -69,7 +65,7 @@ export function TestSettingsCard({ reading, kind }: TestSettingsCardProps): Reac
         </Text>
         {isLimitEditable && <Icon name="pencil-outline" size={20} color="primary" />}
       </Touchable>
-      {kind === 'insulationResistance' && (
+      {hasChoices && kind === 'insulationResistance' && (
         <ChoiceGroup
           label={t('readings.entry.testVoltage')}
           choices={[...VOLTAGE_CHOICES, { value: 'other', label: otherVoltageLabel }]}
@@ -78,18 +74,7 @@ export function TestSettingsCard({ reading, kind }: TestSettingsCardProps): Reac
           onChange={chooseVoltage}
         />
       )}
-      {kind === 'rcdTrip' && (
-        <ChoiceGroup
-          label={t('readings.entry.testCurrent')}
-          // A retest repeats the test that failed.
-          choices={MULTIPLE_CHOICES.filter(
-            ({ value }) => reading.retestOfId === null || value === reading.rcdMultiple,
-          )}
-          minChoiceWidth={56}
-          value={reading.rcdMultiple}
-          onChange={(multiple) => editSheet((sheet) => setRcdMultiple(sheet, readingId, multiple))}
-        />
-      )}
+      {hasChoices && kind === 'rcdTrip' && <RcdMultipleChoices reading={reading} />}
     </Card>
   );
 }

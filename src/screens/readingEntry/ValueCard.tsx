@@ -10,7 +10,7 @@ import type { Reading } from '../../domain/reading';
 import { assessReading } from '../../domain/readingResult';
 import { findRow } from '../../domain/rows';
 import { joinParts } from '../../domain/text';
-import { formatCircuitName, formatTestSetting } from '../../i18n/formatReading';
+import { formatCircuitName, formatReadingValue, formatTestSetting } from '../../i18n/formatReading';
 import { useEditorState } from '../../providers/EditorProvider';
 import { useColors } from '../../theme/themedStyles';
 import { SPACING } from '../../theme/tokens';
@@ -37,7 +37,10 @@ export function ValueCard(props: ValueCardProps): ReactNode {
   const subject = joinParts([circuit && formatCircuitName(circuit), reading.conductor]);
   const explanation = describeVerdict(reading);
 
-  const announcement = joinParts([subject, resultAppearance.label, explanation], '. ');
+  const announcement = joinParts(
+    [subject, formatReadingValue(reading), resultAppearance.label, explanation],
+    '. ',
+  );
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);

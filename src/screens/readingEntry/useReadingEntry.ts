@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { applyKey, type Key } from '../../domain/keypad';
 import { setReadingValue, type ReadingValue } from '../../domain/readingEdits';
 import { getResult } from '../../domain/readingResult';
 import { findNextReading, getSequence } from '../../domain/readingSequence';
 import { findRow } from '../../domain/rows';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { t } from '../../i18n';
 import { useEditorNavigation } from '../../navigation/routes';
 import { useEditorStore } from '../../providers/EditorProvider';
@@ -28,6 +29,9 @@ export function useReadingEntry(readingId: string, circuitId: string | undefined
   const { haptics } = useServices();
   const showToast = useShowToast();
 
+  const showUndoToast = useUndoToast();
+  const editedReadingId = useRef<string>(null);
+
   return useMemo((): ReadingEntry => {
     const { editSheet } = store.getState().actions;
 
@@ -49,18 +53,37 @@ export function useReadingEntry(readingId: string, circuitId: string | undefined
       }
     }
 
+    function setValue(value: ReadingValue, onApplied?: () => void): void {
+      editSheet(
+        (sheet) => setReadingValue(sheet, readingId, value),
+        () => {
+          editedReadingId.current = readingId;
+          onApplied?.();
+        },
+      );
+    }
+
+    function pressKey(key: Key): void {
+      haptics.playFeedback('selection');
+      const valueText = findRow(store.getState().sheet.readings, readingId)?.valueText ?? '';
+      const isFirstKey = editedReadingId.current !== readingId;
+      if (!isFirstKey || valueText === '' || key === 'backspace') {
+        setValue({ valueText: applyKey(valueText, key) });
+        return;
+      }
+      // Typing starts the value afresh. Appended to ">999", a failing 0.4 would pass.
+      setValue({ valueText: applyKey('', key) }, () =>
+        showUndoToast(t('readings.entry.replaced', { value: valueText }), () =>
+          setValue({ valueText }),
+        ),
+      );
+    }
+
     return {
       advanceReading,
-      setValue: (value) => editSheet((sheet) => setReadingValue(sheet, readingId, value)),
-      setValueAndAdvance: (value) =>
-        editSheet((sheet) => setReadingValue(sheet, readingId, value), advanceReading),
-      pressKey(key) {
-        haptics.playFeedback('selection');
-        editSheet((sheet) => {
-          const valueText = applyKey(findRow(sheet.readings, readingId)?.valueText ?? '', key);
-          return setReadingValue(sheet, readingId, { valueText });
-        });
-      },
+      pressKey,
+      setValue,
+      setValueAndAdvance: (value) => setValue(value, advanceReading),
     };
-  }, [circuitId, haptics, navigation, readingId, showToast, store]);
+  }, [circuitId, haptics, navigation, readingId, showToast, showUndoToast, store]);
 }

@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useAndroidBack } from '../../components/useAndroidBack';
 import { t } from '../../i18n';
 import { useStorage } from '../../providers/StorageProvider';
 import { useShowToast } from '../../providers/ToastProvider';
@@ -22,7 +22,6 @@ export function useSelection(filter: SheetFilter): Selection {
   const { database } = useStorage();
   const showToast = useShowToast();
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
-  const isSelecting = ids !== null;
 
   const selectAll = useMutation({
     mutationFn: () => database.read((orm) => listSheetIds(orm, filter)),
@@ -38,16 +37,7 @@ export function useSelection(filter: SheetFilter): Selection {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  useAndroidBack(useIsFocused() && ids !== null, () => setIds(null));
 
   return {
     ids,

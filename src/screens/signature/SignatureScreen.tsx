@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
 import { Columns } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -10,44 +11,58 @@ import { isBlank } from '../../domain/text';
 import { createTimestamp } from '../../domain/time';
 import { t } from '../../i18n';
 import { formatTimestamp } from '../../i18n/formatValues';
-import { useEditorNavigation, type EditorScreenProps } from '../../navigation/routes';
+import type { EditorScreenProps } from '../../navigation/routes';
 import { useDialogs } from '../../providers/DialogProvider';
 import { useEditorActions, useSheet } from '../../providers/EditorProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { EditorSubScreen } from '../editor/EditorSubScreen';
 import { SignatureDrawing, SignaturePad } from './SignaturePad';
+import { useDrawingGuard } from './useDrawingGuard';
 
 function formatTitle(role: SignatureRole): string {
   return t('qa.signatures.screenTitle', { role: t(`terms.signatureRole.${role}`) });
 }
 
-export function SignatureScreen({ route }: EditorScreenProps<'Signature'>): ReactNode {
+export function SignatureScreen({ route, navigation }: EditorScreenProps<'Signature'>): ReactNode {
   const { role } = route.params;
   const { signatures, technician, reviewer } = useSheet();
   const signature = signatures.find((candidate) => candidate.role === role);
+  // The screen closes only after the form, and with it the form's leave guard, has unmounted.
+  const [hasJustSigned, setHasJustSigned] = useState(false);
+  useEffect(() => {
+    if (hasJustSigned) navigation.goBack();
+  }, [hasJustSigned, navigation]);
+
   if (signature) return <SignatureDetails signature={signature} />;
-  return <SignatureForm role={role} suggestedName={{ technician, reviewer, witness: '' }[role]} />;
+  return (
+    <SignatureForm
+      role={role}
+      suggestedName={{ technician, reviewer, witness: '' }[role]}
+      onSigned={() => setHasJustSigned(true)}
+    />
+  );
 }
 
 interface SignatureFormProps {
   role: SignatureRole;
   suggestedName: string;
+  onSigned: () => void;
 }
 
-function SignatureForm({ role, suggestedName }: SignatureFormProps): ReactNode {
-  const navigation = useEditorNavigation();
+function SignatureForm({ role, suggestedName, onSigned }: SignatureFormProps): ReactNode {
   const { createId } = useServices().cryptography;
   const { signSheet } = useEditorActions();
   const [name, setName] = useState(suggestedName);
   const [pathData, setPathData] = useState('');
   const [showsErrors, setShowsErrors] = useState(false);
   const hasStroke = pathData.includes('L');
+  useDrawingGuard(hasStroke);
 
   function submitSignature(): void {
     setShowsErrors(true);
     if (isBlank(name) || !hasStroke) return;
-    navigation.goBack();
     signSheet({ id: createId(), role, name: name.trim(), signedAt: createTimestamp(), pathData });
+    onSigned();
   }
 
   const footer = (
@@ -70,11 +85,7 @@ function SignatureForm({ role, suggestedName }: SignatureFormProps): ReactNode {
           pathData={pathData}
           onDraw={(command) => setPathData((current) => current + command)}
         />
-        {showsErrors && !hasStroke && (
-          <Text preset="secondary" color="fail" aria-live="polite">
-            {t('qa.signatures.missingStrokes')}
-          </Text>
-        )}
+        {showsErrors && !hasStroke && <ErrorText message={t('qa.signatures.missingStrokes')} />}
       </Card>
     </EditorSubScreen>
   );

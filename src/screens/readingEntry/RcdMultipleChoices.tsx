@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { RCD_MULTIPLES, type RcdMultiple } from '../../domain/rcdLimit';
+import { hasValue, type Reading } from '../../domain/reading';
+import { addReadings, setRcdMultiple } from '../../domain/readingEdits';
+import { useReadingContext } from '../../hooks/useCreationContext';
+import { t } from '../../i18n';
+import { formatRcdMultiple, formatReadingValue } from '../../i18n/formatReading';
+import { useEditorNavigation } from '../../navigation/routes';
+import { useDialogs } from '../../providers/DialogProvider';
+import { useEditorActions } from '../../providers/EditorProvider';
+
+const CHOICES = RCD_MULTIPLES.map((value) => ({ value, label: formatRcdMultiple(value) }));
+
+export function RcdMultipleChoices({ reading }: { reading: Reading }): ReactNode {
+  const navigation = useEditorNavigation();
+  const { editSheet } = useEditorActions();
+  const { showDialog } = useDialogs();
+  const { limits, createId } = useReadingContext();
+
+  function addReading(rcdMultiple: RcdMultiple): void {
+    const { kind, conductor, circuitId } = reading;
+    const readingId = createId();
+    const context = { limits, createId: () => readingId };
+    editSheet(
+      (sheet) => addReadings(sheet, [{ kind, conductor, circuitId, rcdMultiple }], context),
+      () => navigation.setParams({ readingId }),
+    );
+  }
+
+  // Relabelling a value unasked would turn "No trip" at ×1 into a pass at ×½.
+  function askForIntent(rcdMultiple: RcdMultiple): Promise<'add' | 'change' | null> {
+    const values = { multiple: formatRcdMultiple(rcdMultiple), value: formatReadingValue(reading) };
+    return showDialog({
+      title: t('readings.multiple.title', values),
+      actions: [
+        { value: 'change', label: t('readings.multiple.change'), variant: 'tonal' },
+        { value: 'add', label: t('readings.multiple.add', values), variant: 'tonal' },
+      ],
+    });
+  }
+
+  async function chooseMultiple(rcdMultiple: RcdMultiple): Promise<void> {
+    if (rcdMultiple === reading.rcdMultiple) return;
+    const intent = hasValue(reading) ? await askForIntent(rcdMultiple) : 'change';
+    if (intent === 'add') addReading(rcdMultiple);
+    if (intent === 'change') editSheet((sheet) => setRcdMultiple(sheet, reading.id, rcdMultiple));
+  }
+
+  return (
+    <ChoiceGroup
+      label={t('readings.entry.testCurrent')}
+      choices={CHOICES}
+      minChoiceWidth={56}
+      value={reading.rcdMultiple}
+      onChange={(multiple) => void chooseMultiple(multiple)}
+    />
+  );
+}
