@@ -9,6 +9,7 @@ import { applySimulations } from './services/applySimulations';
 import { createPreviewServices } from './services/createPreviewServices';
 import { acquireTabLock } from './shell/acquireTabLock';
 import { needsDeviceFrame, showDeviceFrame } from './shell/deviceFrame';
+import { scrollRowsByWheel } from './shell/scrollRowsByWheel';
 import { showNote } from './shell/showNote';
 
 async function startPreview(): Promise<void> {
@@ -27,6 +28,7 @@ async function startPreview(): Promise<void> {
 if (needsDeviceFrame()) {
   showDeviceFrame();
 } else {
+  scrollRowsByWheel();
   startPreview().catch((error: unknown) => {
     showNote('The preview could not start', String(error));
     throw error;

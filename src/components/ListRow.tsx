@@ -16,6 +16,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   tone?: Tone;
   /** Defaults to a chevron. It must not be a control of its own. */
   trailing?: ReactNode;
+  disabled?: boolean;
   onPress: () => void;
 }
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { formatDecimal, parseNumberField, type NumberRules } from '../domain/decimal';
 import { joinParts } from '../domain/text';
 import { t } from '../i18n';
+import { useReportInvalidInput } from './invalidInputContext';
 import { TextField, type TextFieldProps } from './TextField';
 
 type SharedProps = Pick<TextFieldProps, 'label' | 'suffix' | 'autoFocus' | 'error' | 'onBlur'> & {
@@ -25,6 +26,7 @@ export function NumberTextField({
   ...props
 }: NumberTextFieldProps): ReactNode {
   const parsed = parseNumberField(text, { ...rules, unit: props.suffix });
+  useReportInvalidInput(props.label, !parsed.isValid);
   return (
     <TextField
       {...props}

@@ -6,6 +6,7 @@ import { createThemedStyles } from '../theme/themedStyles';
 import { RADIUS } from '../theme/tokens';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
@@ -25,6 +26,7 @@ export function SwitchRow({
   ...props
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  const { isLocked, lockControl } = useDoubleTapGuard();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 120 }) }],
   }));
@@ -34,7 +36,11 @@ export function SwitchRow({
       role="switch"
       aria-checked={value}
       tone={value ? tone : 'neutral'}
-      onPress={() => onChange(!value)}
+      disabled={isLocked}
+      onPress={() => {
+        lockControl();
+        onChange(!value);
+      }}
       trailing={
         <View style={[styles.track, value && styles[tone]]}>
           <Animated.View style={[styles.thumb, thumbPosition]}>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { exceedsLength, MAX_TEXT_LENGTH } from '../domain/text';
+import { exceedsLength, MAX_TEXT_LENGTH, truncateToLength } from '../domain/text';
 import { t } from '../i18n';
 import { createThemedStyles } from '../theme/themedStyles';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
@@ -51,6 +51,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [wasTooLong, setWasTooLong] = useState(false);
+
   const message = wasTooLong ? t('common.textTooLong', { maxLength }) : error;
   const hasError = message !== undefined;
 
@@ -58,6 +59,8 @@ export function TextField({
     const isTooLong = exceedsLength(text, maxLength) && text.length >= value.length;
     setWasTooLong(isTooLong);
     if (!isTooLong) onChange(text);
+    // An empty field has nothing to protect, so it keeps as much of a long paste as fits.
+    else if (value === '') onChange(truncateToLength(text, maxLength));
   }
 
   function handleBlur(): void {

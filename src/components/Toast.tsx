@@ -6,25 +6,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { CONTENT_COLUMN, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
 
-const DURATION_MS = 4000;
+const DURATION_MS = 3000;
+const UNDO_DURATION_MS = 5000;
 
 export interface ToastContent {
   message: string;
   onUndo?: () => void;
 }
 
-/** Appears under the header's buttons, clear of the keyboard, the keypad and the tab bar. */
+/** Covers the header's title, which leaves the content, the keys and the back button in view. */
 export function Toast({
   message,
   onUndo,
   onDismiss,
 }: ToastContent & { onDismiss: () => void }): ReactNode {
-  const top = useSafeAreaInsets().top + SIZE.touchTarget + SPACING.xs;
+  const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.anchor, { top }, !onUndo && styles.passive]}>
       <Snackbar
         visible
-        duration={DURATION_MS}
+        duration={onUndo ? UNDO_DURATION_MS : DURATION_MS}
         onDismiss={onDismiss}
         wrapperStyle={styles.wrapper}
         style={styles.snackbar}
@@ -48,6 +49,11 @@ const styles = StyleSheet.create({
   anchor: { ...CONTENT_COLUMN, position: 'absolute' },
   passive: { pointerEvents: 'none' },
   wrapper: { position: 'relative', paddingBottom: 0 },
-  snackbar: { borderRadius: RADIUS.card, marginHorizontal: SPACING.md },
+  snackbar: {
+    borderRadius: RADIUS.card,
+    margin: 6,
+    marginLeft: SIZE.touchTarget,
+    marginRight: SPACING.sm,
+  },
   action: { minHeight: SIZE.touchTarget },
 });

@@ -6,10 +6,13 @@ import type { Sheet } from './sheet';
 import { planCircuitTests } from './standardTests';
 import { isBlank } from './text';
 
+/** A circuit has one RCD, whichever conductor it is tested on. */
 function includesTest(tests: PlannedTest[], test: PlannedTest): boolean {
   return tests.some(
     ({ circuitId, kind, conductor }) =>
-      circuitId === test.circuitId && kind === test.kind && conductor === test.conductor,
+      circuitId === test.circuitId &&
+      kind === test.kind &&
+      (conductor === test.conductor || kind === 'rcdTrip'),
   );
 }
 

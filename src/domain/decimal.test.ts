@@ -46,7 +46,9 @@ describe('parseNumberField', () => {
 
   it.each([
     ['230 V', 'V', 230],
+    ['110V AC', 'V', 110],
     ['20a', 'A', 20],
+    ['100 amps', 'A', 100],
     ['$90', '$', 90],
     ['2 MΩ', 'MΩ', 2],
   ])('reads %j in a field whose unit is %s', (text, unit, value) => {

@@ -41,7 +41,17 @@ export function parseDecimal(text: string): ParseResult<Big, DecimalError> {
   return { isValid: true, value: new Big(digits.replace(',', '.')) };
 }
 
+/** Other ways in which people write a unit after a number. */
+const UNIT_SPELLINGS = new Map([
+  ['V', /v(olts?)?\s*(ac|dc)?\s*$/i],
+  ['A', /a(mps?)?\s*$/i],
+  ['h', /h(rs?|ours?)?\s*$/i],
+  ['Ω', /(Ω|ohms?)\s*$/i],
+]);
+
 function removeUnit(text: string, unit: string): string {
+  const spelling = UNIT_SPELLINGS.get(unit);
+  if (spelling) return text.replace(spelling, '');
   const lowerText = text.trim().toLowerCase();
   const lowerUnit = unit.trim().toLowerCase();
   // "mΩ" and "MΩ" differ only by case, so that unit must match exactly.

@@ -52,6 +52,7 @@ describe('evaluateMeasurement', () => {
     ['2M', 'fail'],
     ['<1', 'notTested'],
     ['<0', 'notTested'],
+    ['0.', 'notTested'],
     ['-0.02', 'notTested'],
     ['0.1.2', 'notTested'],
     ['0L', 'notTested'],

@@ -3,7 +3,7 @@ import type Big from 'big.js';
 import { MAX_NUMBER_LENGTH, parseDecimal, type DecimalError } from './decimal';
 
 export type Unit = 'MΩ' | 'Ω' | 'ms';
-export type MeasurementError = DecimalError | 'wrongUnit' | 'ambiguousPrefix';
+export type MeasurementError = DecimalError | 'wrongUnit' | 'ambiguousPrefix' | 'unfinished';
 
 /** A measured number in the reading's unit, or the open range above or below it. */
 export interface Quantity {
@@ -60,6 +60,9 @@ function parseQuantity(text: string, unit: Unit): Measurement {
   const decimal = parseDecimal(numberText);
   if (!decimal.isValid) return { type: 'invalid', error: decimal.error };
   if (sign === '<' && decimal.value.eq(0)) return { type: 'invalid', error: 'negative' };
+
+  // One stray tap on the keypad's point gives "0.", which would pass any maximum.
+  if (/^\s*0+[.,]\s*$/.test(numberText)) return { type: 'invalid', error: 'unfinished' };
 
   const exponent = findExponent(suffix.replace(/\s/g, ''), unit);
   if (typeof exponent !== 'number') return { type: 'invalid', error: exponent };

@@ -67,6 +67,12 @@ function isFilled(sheet: Sheet, section: Section): boolean {
   }
 }
 
+/** A draft that was left part-way through its tests reopens on them. */
+export function getInitialSection({ status, lastReadingId, readings }: Sheet): Section {
+  const isMidTest = status === 'draft' && lastReadingId !== null && !readings.every(hasValue);
+  return isMidTest ? 'Readings' : 'Identity';
+}
+
 export function getSectionState(sheet: Sheet, section: Section): SectionState {
   const problemCount = countProblems(sheet, section);
   return { isComplete: problemCount === 0 && isFilled(sheet, section), problemCount };

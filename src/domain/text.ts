@@ -9,6 +9,12 @@ export function exceedsLength(text: string, maxLength: number): boolean {
   return text.length > maxLength * 2 || Array.from(text).length > maxLength;
 }
 
+export function truncateToLength(text: string, maxLength: number): string {
+  return Array.from(text.slice(0, maxLength * 2))
+    .slice(0, maxLength)
+    .join('');
+}
+
 /** Joins the trimmed `parts` that have text. */
 export function joinParts(parts: (string | null | undefined | false)[], separator = ' · '): string {
   return parts

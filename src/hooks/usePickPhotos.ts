@@ -1,19 +1,41 @@
+import type { PendingPhoto } from '../domain/settings';
 import { t } from '../i18n';
 import { useDialogs } from '../providers/DialogProvider';
 import { useServices } from '../providers/ServicesProvider';
+import { useSettingsActions } from '../providers/SettingsProvider';
+import type { PickResult } from '../services/photoPicker/photoPicker';
 import { isStorageLow } from '../storage/photoFiles';
 
 export type PhotoSource = 'camera' | 'library';
+
+interface PickOptions {
+  allowsMultiple: boolean;
+  /** Stored while the picker is open, because Android can kill the app behind it. */
+  destination: PendingPhoto | null;
+}
 
 /**
  * Returns a function that opens the camera or the library and resolves to the picked files. Low
  * storage and a denied permission are explained to the user, and give no files.
  */
-export function usePickPhotos(options: {
-  allowsMultiple: boolean;
-}): (source: PhotoSource) => Promise<string[]> {
+export function usePickPhotos({
+  allowsMultiple,
+  destination,
+}: PickOptions): (source: PhotoSource) => Promise<string[]> {
   const { fileSystem, photoPicker, systemSettings } = useServices();
+  const { updateSettings, flushSettings } = useSettingsActions();
   const { showDialog } = useDialogs();
+
+  async function openPicker(source: PhotoSource): Promise<PickResult> {
+    updateSettings({ pendingPhoto: destination });
+    await flushSettings();
+    try {
+      if (source === 'camera') return await photoPicker.takePhoto();
+      return await photoPicker.pickFromLibrary({ allowsMultiple });
+    } finally {
+      updateSettings({ pendingPhoto: null });
+    }
+  }
 
   function explainDenial(source: PhotoSource): Promise<'library' | 'settings' | null> {
     const settings = { value: 'settings', label: t('evidence.photos.openSettings') } as const;
@@ -39,10 +61,7 @@ export function usePickPhotos(options: {
       return [];
     }
 
-    const result =
-      source === 'camera'
-        ? await photoPicker.takePhoto()
-        : await photoPicker.pickFromLibrary(options);
+    const result = await openPicker(source);
     if (result.outcome === 'picked') return result.uris;
     if (result.outcome === 'cancelled') return [];
 

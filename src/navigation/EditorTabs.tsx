@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 
-import { SECTIONS, type Section } from '../domain/sections';
+import { getInitialSection, SECTIONS, type Section } from '../domain/sections';
+import { useEditorStore } from '../providers/EditorProvider';
 import { DefectsTab } from '../screens/defects/DefectsTab';
 import { EditorHeader } from '../screens/editor/EditorHeader';
 import { EditorTabBar } from '../screens/editor/EditorTabBar';
+import { SectionInputs } from '../screens/editor/SectionInputs';
 import { EstimateTab } from '../screens/estimate/EstimateTab';
 import { IdentityTab } from '../screens/identity/IdentityTab';
 import { LabelsTab } from '../screens/labels/LabelsTab';
@@ -29,15 +31,19 @@ const TAB_COMPONENTS: Record<Section, ComponentType> = {
 };
 
 export function EditorTabs(): ReactNode {
+  const store = useEditorStore();
   const isRecoveringPhoto = usePendingPhotoRecovery();
   return (
     <>
       <EditorHeader />
       <Tabs.Navigator
-        initialRouteName={isRecoveringPhoto ? 'Photos' : 'Identity'}
+        initialRouteName={isRecoveringPhoto ? 'Photos' : getInitialSection(store.getState().sheet)}
         // Android's back button leaves the editor instead of walking through the tabs.
         backBehavior="none"
         screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <SectionInputs section={route.name}>{children}</SectionInputs>
+        )}
         tabBar={(props) => <EditorTabBar {...props} />}
       >
         {SECTIONS.map((section) => (

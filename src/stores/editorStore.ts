@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AcceptRefusal } from '../domain/qa';
 import { markReady } from '../domain/readiness';
 import { applyChanges } from '../domain/rows';
+import type { Section } from '../domain/sections';
 import type { Sheet } from '../domain/sheet';
 import { finalizeEdit, type SheetEdit } from '../domain/sheetEdit';
 import { removeSignature, signSheet } from '../domain/signature';
@@ -21,6 +22,12 @@ export interface EditorOptions {
   confirmReturnToDraft: (sheet: Sheet) => Promise<boolean>;
   onAcceptWithdrawn: (refusal: AcceptRefusal) => void;
   onSaveError: (error: unknown) => void;
+}
+
+/** A field that shows text which could not be saved. */
+interface InvalidInput {
+  section: Section;
+  label: string;
 }
 
 export interface EditorActions {
@@ -42,6 +49,8 @@ export interface EditorActions {
   discardUnsavedEdits: () => void;
   /** Keeps the editor open until `task`, which will edit the sheet, has settled. */
   trackTask: <Result>(task: Promise<Result>) => Promise<Result>;
+  /** Returns the function that unregisters `input`. */
+  registerInvalidInput: (input: InvalidInput) => () => void;
   /** Reads the sheet again after an export changed its status. */
   reloadSheet: () => Promise<void>;
 }
@@ -50,6 +59,7 @@ export interface EditorState {
   sheet: Sheet;
   saveStatus: SaveStatus | 'new';
   pendingTaskCount: number;
+  invalidInputs: InvalidInput[];
   actions: EditorActions;
 }
 
@@ -101,6 +111,7 @@ export function createEditorStore(options: EditorOptions): EditorStore {
       sheet: options.sheet,
       saveStatus: options.isNew ? 'new' : 'saved',
       pendingTaskCount: 0,
+      invalidInputs: [],
       actions: {
         requestEdit,
         editSheet,
@@ -117,6 +128,11 @@ export function createEditorStore(options: EditorOptions): EditorStore {
         trackTask(task) {
           set({ pendingTaskCount: get().pendingTaskCount + 1 });
           return task.finally(() => set({ pendingTaskCount: get().pendingTaskCount - 1 }));
+        },
+        registerInvalidInput(input) {
+          set({ invalidInputs: [...get().invalidInputs, input] });
+          return () =>
+            set({ invalidInputs: get().invalidInputs.filter((other) => other !== input) });
         },
         async reloadSheet() {
           const { sheet } = get();

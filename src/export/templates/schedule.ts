@@ -10,7 +10,12 @@ import {
 import type { Sheet } from '../../domain/sheet';
 import { isBlank, joinParts } from '../../domain/text';
 import { t } from '../../i18n';
-import { formatProtection, formatTestSetting, getValueParts } from '../../i18n/formatReading';
+import {
+  formatDevice,
+  formatRcd,
+  formatTestSetting,
+  getValueParts,
+} from '../../i18n/formatReading';
 import { formatSheetTitle } from '../../i18n/formatSheet';
 import { html, type Html, type HtmlValue } from '../html';
 import { formatQuantity, getLimitParts, truncateText } from '../reportText';
@@ -20,21 +25,21 @@ import { MAX_LABEL_LENGTH } from './readingSections';
 import { renderTables, type Column, type TableMetrics, type TableRow } from './table';
 
 /** One table fills most of a landscape page. */
-const METRICS: TableMetrics = { charactersPerLine: 240, linesPerTable: 45 };
+const METRICS: TableMetrics = { charactersPerLine: 215, linesPerTable: 45 };
 const MAX_TITLE_LENGTH = 80;
 
 const WIDTH_PERCENT_BY_KIND: Record<ReadingKind, number> = {
   continuity: 9.5,
   insulationResistance: 18,
-  polarity: 9.5,
-  earthLoop: 17,
+  polarity: 9,
+  earthLoop: 16,
   rcdTrip: 14,
 };
 
 const COLUMNS: Column[] = [
   [t('report.field.number'), 3.5],
-  [t('report.field.circuit'), 12.5],
-  [t('report.field.protection'), 8.5],
+  [t('report.field.circuit'), 11],
+  [t('report.field.protection'), 11.5],
   ...READING_KINDS.map((kind): Column => {
     const unit = kind !== 'polarity' && `(${UNIT_BY_KIND[kind]})`;
     return [joinParts([t(`terms.readingKind.${kind}`), unit], ' '), WIDTH_PERCENT_BY_KIND[kind]];
@@ -90,7 +95,10 @@ function buildRow(circuit: Circuit, readings: Reading[]): TableRow {
   const cells = [
     circuit.number,
     joinParts([circuit.isSpare && t('terms.spare'), circuit.description]),
-    [formatProtection(circuit.protection), html`<small>${wiring}</small>`],
+    [
+      html`${formatDevice(circuit.protection)} <small>${wiring}</small>`,
+      html`<small>${formatRcd(circuit.protection)}</small>`,
+    ],
     ...READING_KINDS.map((kind) => listCellLines(readings, kind)),
     [
       renderCircuitResult(circuit, readings),

@@ -7,6 +7,7 @@ export const circuits = {
   tooMany: 'Add up to {{maxCount}} at a time',
   addAlikeHint: 'They all start alike. Open a circuit afterwards to name or change it.',
   number: 'Circuit number',
+  numberTaken: 'Another circuit has this number',
   description: 'Description',
   supply: 'Supply and cable',
   phases: 'Phases',

@@ -28,11 +28,11 @@ export const common = {
   today: 'Today {{time}}',
   actionFailed: "That didn't work. Try again.",
   saveStatus: { saved: 'Saved', saving: 'Saving', failed: 'Not saved' },
-  textTooLong: 'Too long. Keep it to {{maxLength}} characters.',
+  textTooLong: "That didn't all fit. The limit is {{maxLength}} characters.",
   notSavedBlank: '(still saved as blank)',
   notSavedValue: '(still saved as {{value}})',
   numberError: {
-    notANumber: 'Enter a number, such as 0.25',
+    notANumber: 'Enter one number, in digits',
     negative: "This can't be negative",
     ambiguousComma: 'The comma could mean thousands. Leave it out, or use a dot for decimals.',
     multipleSeparators: 'Use one decimal point and no thousands separators',

@@ -15,6 +15,7 @@ export const qa = {
   },
   blockers_one: '{{count}} thing to finish first',
   blockers_other: '{{count}} things to finish first',
+  invalidInput: 'Correct “{{label}}”',
   notReady: "This sheet can't be marked ready yet",
   markReady: 'Mark ready',
   ready: { title: 'Ready to hand over', message: 'Any further edit returns it to Draft.' },

@@ -70,6 +70,7 @@ export const readings = {
     },
     error: {
       wrongUnit: "That unit doesn't fit a reading in {{unit}}",
+      unfinished: 'Finish the number',
       ambiguousPrefix: 'Use a capital M for megohms',
     },
     retestOf: 'Retest. The failed result was {{value}}.',
@@ -83,6 +84,7 @@ export const readings = {
     title: 'Was {{value}} measured at {{multiple}}?',
     change: 'Yes, correct this reading',
     add: 'No, add a {{multiple}} reading',
+    addRound: 'No, add {{multiple}} for every RCD',
   },
   details: { title: 'Reading details', usualConductors: 'Usual conductors' },
   limit: {

@@ -45,13 +45,13 @@ export function CircuitCard({ circuit, readings }: CircuitCardProps): ReactNode 
             {circuit.number}
           </Text>
         </View>
-        <Text preset="strong" numberOfLines={1} fillsRow>
+        <Text preset="strong" numberOfLines={2} fillsRow>
           {description || t('terms.circuitNumber', { number: circuit.number })}
         </Text>
         {circuit.isSpare ? (
           <Badge label={t('terms.spare')} tone="neutral" />
         ) : (
-          <Text preset="secondary" color="neutral" numberOfLines={1} style={styles.design}>
+          <Text preset="secondary" color="neutral" numberOfLines={2} style={styles.design}>
             {design}
           </Text>
         )}
@@ -80,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   number: {
     minWidth: 26,
@@ -89,6 +90,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sm,
     backgroundColor: colors.tint.neutral,
   },
-  design: { maxWidth: '45%', marginRight: -SPACING.xs },
+  design: { maxWidth: '42%', textAlign: 'right', marginRight: -SPACING.xs },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingBottom: 10 },
 }));

@@ -16,7 +16,7 @@ import { EditorSubScreen } from '../editor/EditorSubScreen';
 import { AddReadingButton } from '../readings/AddReadingButton';
 import { ReadingRow } from '../readings/ReadingRow';
 import { CircuitDesignFields } from './CircuitDesignFields';
-import { CircuitMenu } from './CircuitMenu';
+import { CircuitActions } from './CircuitActions';
 
 export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'>): ReactNode {
   const { circuitId } = route.params;
@@ -29,6 +29,9 @@ export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'
   const nextCircuit = sheet.circuits[index + 1];
   if (!circuit) return null;
   const readings = getSequence(sheet, circuitId);
+  const isNumberTaken = sheet.circuits.some(
+    (other) => other !== circuit && other.number.trim() === circuit.number.trim(),
+  );
   const supersededIds = getSupersededIds(readings);
 
   function changeCircuit(changes: Partial<Circuit>): void {
@@ -44,7 +47,7 @@ export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'
       key={circuitId}
       title={t('terms.circuitNumber', { number: circuit.number })}
       subtitle={t('circuits.position', { position: index + 1, total: sheet.circuits.length })}
-      actions={<CircuitMenu circuitId={circuitId} isFirst={index === 0} isLast={!nextCircuit} />}
+      actions={<CircuitActions circuitId={circuitId} isFirst={index === 0} isLast={!nextCircuit} />}
       nextAction={nextAction}
     >
       <Card>
@@ -58,6 +61,7 @@ export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'
           isCode
           maxLength={MAX_CIRCUIT_NUMBER_LENGTH}
           value={circuit.number}
+          error={isNumberTaken ? t('circuits.numberTaken') : undefined}
           onChange={(number) => changeCircuit({ number })}
         />
       </Card>

@@ -9,6 +9,7 @@ import {
 } from '../../../test/builders';
 import {
   fillField,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -26,7 +27,7 @@ describe('Identity', () => {
   it('refuses over-long text and keeps the previous value', async () => {
     await renderEditor(buildSheet(), 'Identity');
     await fillField('Site', 'x'.repeat(501));
-    expect(screen.getByText('Too long. Keep it to 500 characters.')).toBeOnTheScreen();
+    expect(screen.getByText(/The limit is 500 characters/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('Plant B');
   });
 
@@ -149,6 +150,13 @@ describe('QA', () => {
     await renderEditor(buildCompleteSheet({ testerProved: false }), 'QA');
     await pressButton('Confirm tester proved before/after');
     expect(await screen.findByRole('tab', { name: 'Safety', selected: true })).toBeOnTheScreen();
+  });
+
+  it('lists a field that holds invalid text as a blocker', async () => {
+    await renderEditor(buildCompleteSheet(), 'Identity');
+    await fillField('Voltage', '1,000');
+    await openTab('QA');
+    expect(await screen.findByRole('button', { name: 'Correct “Voltage”' })).toBeOnTheScreen();
   });
 
   it('marks a complete sheet ready', async () => {

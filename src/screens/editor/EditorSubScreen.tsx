@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { InvalidInputContext } from '../../components/invalidInputContext';
 import { Columns } from '../../components/Layout';
 import { t } from '../../i18n';
 import { formatSheetTitle } from '../../i18n/formatSheet';
@@ -18,13 +19,27 @@ interface EditorSubScreenProps extends Omit<StackScreenProps, 'banner'> {
 export function EditorSubScreen({ nextAction, ...props }: EditorSubScreenProps): ReactNode {
   const navigation = useEditorNavigation();
   const sheetTitle = useEditorState((state) => formatSheetTitle(state.sheet));
+  const [invalidInputCount, setInvalidInputCount] = useState(0);
+  const isDisabled = invalidInputCount > 0;
+
+  const registerInvalidInput = useCallback(() => {
+    setInvalidInputCount((count) => count + 1);
+    return () => setInvalidInputCount((count) => count - 1);
+  }, []);
+
   const footer = (
     <Columns>
-      {nextAction && <Button {...nextAction} variant="tonal" />}
-      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      {nextAction && <Button {...nextAction} variant="tonal" isDisabled={isDisabled} />}
+      <Button
+        label={t('common.done')}
+        isDisabled={isDisabled}
+        onPress={() => navigation.goBack()}
+      />
     </Columns>
   );
   return (
-    <StackScreen subtitle={sheetTitle} banner={<SaveFailedBanner />} footer={footer} {...props} />
+    <InvalidInputContext value={registerInvalidInput}>
+      <StackScreen subtitle={sheetTitle} banner={<SaveFailedBanner />} footer={footer} {...props} />
+    </InvalidInputContext>
   );
 }

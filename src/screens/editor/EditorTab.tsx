@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Section, SectionState } from '../../domain/sections';
 import { joinParts } from '../../domain/text';
 import { t } from '../../i18n';
+import { useEditorState } from '../../providers/EditorProvider';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { CHROME_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
 
@@ -32,12 +33,16 @@ export const EditorTab = memo(function EditorTab({
   section,
   width,
   isActive,
-  isComplete,
-  problemCount,
   onPress,
+  ...sectionState
 }: EditorTabProps): ReactNode {
   const styles = useStyles();
   const name = t(`terms.section.${section}`);
+  const invalidInputCount = useEditorState(
+    (state) => state.invalidInputs.filter((input) => input.section === section).length,
+  );
+  const problemCount = sectionState.problemCount + invalidInputCount;
+  const isComplete = sectionState.isComplete && problemCount === 0;
   const color = isActive ? 'primary' : 'neutral';
   const stateParts = [
     isComplete && t('editor.tabState.complete'),

@@ -12,7 +12,7 @@ import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatValues';
 import { useEditorNavigation } from '../../navigation/routes';
 import { useEditorActions, useEditorState } from '../../providers/EditorProvider';
-import { useSetting, useSettingsActions } from '../../providers/SettingsProvider';
+import { useSetting, useSettingsActions, useSettingsStore } from '../../providers/SettingsProvider';
 
 function describeCalibration(instrument: Instrument, testDate: CalendarDate): string | undefined {
   if (instrument.calibrationDueDate === null) return undefined;
@@ -26,11 +26,16 @@ function formatInstrumentName({ model, serialNo }: Instrument): string {
   return joinParts([model, serialNo]);
 }
 
+function isNamed(instrument: Instrument): boolean {
+  return formatInstrumentName(instrument) !== '';
+}
+
 export const InstrumentPicker = memo(function InstrumentPicker(): ReactNode {
   const navigation = useEditorNavigation();
   const used = useEditorState((state) => state.sheet.instruments);
   const testDate = useEditorState((state) => state.sheet.testDate);
   const owned = useSetting('instruments');
+  const settingsStore = useSettingsStore();
   const { editSheet } = useEditorActions();
   const { updateSettings } = useSettingsActions();
 
@@ -38,16 +43,30 @@ export const InstrumentPicker = memo(function InstrumentPicker(): ReactNode {
   const choices = [
     ...owned.map((instrument) => findRow(used, instrument.id) ?? instrument),
     ...used.filter((instrument) => !findRow(owned, instrument.id)),
-  ].filter((instrument) => formatInstrumentName(instrument) !== '');
+  ].filter(isNamed);
 
-  function toggleInstrument(instrument: Instrument): void {
-    const instruments = used.includes(instrument)
-      ? removeRow(used, instrument.id)
-      : [...used, instrument];
+  function setInstruments(instruments: Instrument[]): void {
     editSheet(
       (sheet) => ({ ...sheet, instruments }),
       () => updateSettings({ lastInstrumentIds: instruments.map(({ id }) => id) }),
     );
+  }
+
+  function toggleInstrument(instrument: Instrument): void {
+    setInstruments(
+      used.includes(instrument) ? removeRow(used, instrument.id) : [...used, instrument],
+    );
+  }
+
+  /** Opens the list in Settings, and on return ticks whatever was added there. */
+  function addInstrument(): void {
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      const { instruments } = settingsStore.getState().settings;
+      const added = instruments.filter(isNamed).filter(({ id }) => !findRow(choices, id));
+      if (added.length > 0) setInstruments([...used, ...added]);
+    });
+    navigation.navigate('Instruments');
   }
 
   return (
@@ -70,11 +89,7 @@ export const InstrumentPicker = memo(function InstrumentPicker(): ReactNode {
             />
           );
         })}
-        <ListRow
-          icon="plus"
-          title={t('editor.identity.addInstrument')}
-          onPress={() => navigation.navigate('Instruments')}
-        />
+        <ListRow icon="plus" title={t('editor.identity.addInstrument')} onPress={addInstrument} />
       </ListCard>
     </Section>
   );

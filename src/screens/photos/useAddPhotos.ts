@@ -4,7 +4,6 @@ import { useRef } from 'react';
 import { usePickPhotos, type PhotoSource } from '../../hooks/usePickPhotos';
 import { t } from '../../i18n';
 import { useEditorActions, useEditorState } from '../../providers/EditorProvider';
-import { useSettingsActions } from '../../providers/SettingsProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { useImportPhotos, type ImportProgress } from './useImportPhotos';
 
@@ -15,13 +14,14 @@ export interface PhotoAdder {
 
 /** Picks photos for the open sheet. With `defectId` it picks one and links it to that defect. */
 export function useAddPhotos(defectId: string | null): PhotoAdder {
-  const sheetId = useEditorState((state) => state.sheet.id);
+  const sheetId = useEditorState((state) => (state.saveStatus === 'new' ? null : state.sheet.id));
   const isDraft = useEditorState((state) => state.sheet.status === 'draft');
   const { flushEdits, requestEdit } = useEditorActions();
-  const { updateSettings, flushSettings } = useSettingsActions();
-  const pickPhotos = usePickPhotos({ allowsMultiple: defectId === null });
+  const pickPhotos = usePickPhotos({
+    allowsMultiple: defectId === null,
+    destination: { sheetId, defectId },
+  });
   const { progress, importPhotos } = useImportPhotos();
-  const isNew = useEditorState((state) => state.saveStatus === 'new');
   const showToast = useShowToast();
   const isRunning = useRef(false);
 
@@ -34,13 +34,10 @@ export function useAddPhotos(defectId: string | null): PhotoAdder {
         showToast(t('evidence.photos.saveFirst'));
         return;
       }
-      updateSettings({ pendingPhoto: { sheetId: isNew ? null : sheetId, defectId } });
-      await flushSettings();
       await importPhotos(await pickPhotos(source), defectId);
     },
     onError: () => showToast(t('common.actionFailed')),
     onSettled() {
-      updateSettings({ pendingPhoto: null });
       isRunning.current = false;
     },
   });

@@ -6,35 +6,27 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import type { Blocker } from '../../domain/readiness';
-import { SECTION_BY_BLOCKER } from '../../domain/sections';
-import type { Sheet } from '../../domain/sheet';
+import type { Section } from '../../domain/sections';
 import { t } from '../../i18n';
-import { formatBlocker } from '../../i18n/formatSheet';
 import { SIZE } from '../../theme/tokens';
 
-interface BlockerListProps {
-  sheet: Sheet;
-  blockers: Blocker[];
-  onPress: (blocker: Blocker) => void;
+export interface BlockerItem {
+  title: string;
+  section: Section;
+  onPress: () => void;
 }
 
-export function BlockerList({ sheet, blockers, onPress }: BlockerListProps): ReactNode {
+export function BlockerList({ items }: { items: BlockerItem[] }): ReactNode {
   return (
     <ListCard>
       <Row style={styles.heading}>
         <Icon name="alert-circle-outline" color="warning" />
         <Text preset="strong" color="warning" role="heading" fillsRow>
-          {t('qa.blockers', { count: blockers.length })}
+          {t('qa.blockers', { count: items.length })}
         </Text>
       </Row>
-      {blockers.map((blocker, index) => (
-        <ListRow
-          key={index}
-          title={formatBlocker(blocker, sheet)}
-          subtitle={t(`terms.section.${SECTION_BY_BLOCKER[blocker.type]}`)}
-          onPress={() => onPress(blocker)}
-        />
+      {items.map(({ section, ...item }, index) => (
+        <ListRow key={index} {...item} subtitle={t(`terms.section.${section}`)} />
       ))}
     </ListCard>
   );

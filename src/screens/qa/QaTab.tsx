@@ -9,13 +9,14 @@ import { isReadyForHandover, listBlockers, type Blocker } from '../../domain/rea
 import { SECTION_BY_BLOCKER } from '../../domain/sections';
 import { useScrollTargets } from '../../hooks/useScrollTargets';
 import { t } from '../../i18n';
+import { formatBlocker } from '../../i18n/formatSheet';
 import { useEditorNavigation } from '../../navigation/routes';
-import { useEditorActions, useSheet } from '../../providers/EditorProvider';
+import { useEditorActions, useEditorState, useSheet } from '../../providers/EditorProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { useOpenSection } from '../editor/useOpenSection';
 import { SignatureList } from '../signature/SignatureList';
-import { BlockerList } from './BlockerList';
+import { BlockerList, type BlockerItem } from './BlockerList';
 import { QaItemCard } from './QaItemCard';
 import { RecommendationCard } from './RecommendationCard';
 
@@ -27,7 +28,20 @@ export function QaTab(): ReactNode {
   const showToast = useShowToast();
   const openSection = useOpenSection();
   const { scrollRef, recordTarget, scrollToTarget } = useScrollTargets();
-  const blockers = listBlockers(sheet);
+  const invalidInputs = useEditorState((state) => state.invalidInputs);
+
+  const blockers: BlockerItem[] = [
+    ...invalidInputs.map(({ label, section }) => ({
+      title: t('qa.invalidInput', { label }),
+      section,
+      onPress: () => openSection(section),
+    })),
+    ...listBlockers(sheet).map((blocker) => ({
+      title: formatBlocker(blocker, sheet),
+      section: SECTION_BY_BLOCKER[blocker.type],
+      onPress: () => jumpToBlocker(blocker),
+    })),
+  ];
 
   function jumpToBlocker(blocker: Blocker): void {
     const section = SECTION_BY_BLOCKER[blocker.type];
@@ -63,7 +77,7 @@ export function QaTab(): ReactNode {
       </View>
       {blockers.length > 0 && (
         <View onLayout={(event) => recordTarget('blockers', event)}>
-          <BlockerList sheet={sheet} blockers={blockers} onPress={jumpToBlocker} />
+          <BlockerList items={blockers} />
         </View>
       )}
       {isReadyForHandover(sheet) ? (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { Notice } from '../../components/Notice';
 import { RECOMMENDATION_APPEARANCE } from '../../components/stateAppearance';
 import { Text } from '../../components/Text';
 import { countAnswers, findAcceptRefusal, isAcceptance, RECOMMENDATIONS } from '../../domain/qa';
@@ -21,6 +22,8 @@ export function RecommendationCard({ sheet }: { sheet: Sheet }): ReactNode {
   const refusal = findAcceptRefusal(sheet);
   const reason = refusal ? formatAcceptRefusal(refusal) : undefined;
   const noAnswerCount = countAnswers(sheet.qaItems, 'no');
+  const counts = countResults(sheet.readings);
+  const hasCaveat = counts.fail + counts.notTested + counts.overridden + noAnswerCount > 0;
   const takesConditions = sheet.recommendation !== null && sheet.recommendation !== 'accept';
 
   async function chooseRecommendation(recommendation: Recommendation): Promise<void> {
@@ -46,12 +49,13 @@ export function RecommendationCard({ sheet }: { sheet: Sheet }): ReactNode {
       <Text preset="cardTitle" role="heading">
         {t('qa.recommendation')}
       </Text>
-      <Text preset="label" color="neutral">
-        {joinParts([
-          formatResultCounts(countResults(sheet.readings)),
+      <Notice
+        tone={hasCaveat ? 'warning' : 'neutral'}
+        message={joinParts([
+          formatResultCounts(counts),
           noAnswerCount > 0 && t('terms.noAnswerCount', { count: noAnswerCount }),
         ])}
-      </Text>
+      />
       <ChoiceGroup
         label={t('qa.recommendation')}
         minChoiceWidth={120}

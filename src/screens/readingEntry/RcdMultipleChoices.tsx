@@ -4,12 +4,15 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { RCD_MULTIPLES, type RcdMultiple } from '../../domain/rcdLimit';
 import { hasValue, type Reading } from '../../domain/reading';
 import { addReadings, setRcdMultiple } from '../../domain/readingEdits';
+import { planRcdRound } from '../../domain/testerSetting';
 import { useReadingContext } from '../../hooks/useCreationContext';
 import { t } from '../../i18n';
 import { formatRcdMultiple, formatReadingValue } from '../../i18n/formatReading';
 import { useEditorNavigation } from '../../navigation/routes';
 import { useDialogs } from '../../providers/DialogProvider';
 import { useEditorActions } from '../../providers/EditorProvider';
+
+type Intent = 'change' | 'add' | 'addRound';
 
 const CHOICES = RCD_MULTIPLES.map((value) => ({ value, label: formatRcdMultiple(value) }));
 
@@ -19,32 +22,38 @@ export function RcdMultipleChoices({ reading }: { reading: Reading }): ReactNode
   const { showDialog } = useDialogs();
   const { limits, createId } = useReadingContext();
 
-  function addReading(rcdMultiple: RcdMultiple): void {
+  function addReading(rcdMultiple: RcdMultiple, isForEveryRcd: boolean): void {
     const { kind, conductor, circuitId } = reading;
     const readingId = createId();
     const context = { limits, createId: () => readingId };
     editSheet(
-      (sheet) => addReadings(sheet, [{ kind, conductor, circuitId, rcdMultiple }], context),
+      (sheet) => {
+        const edited = addReadings(sheet, [{ kind, conductor, circuitId, rcdMultiple }], context);
+        const round = isForEveryRcd ? planRcdRound(edited, rcdMultiple) : [];
+        return addReadings(edited, round, { limits, createId });
+      },
       () => navigation.setParams({ readingId }),
     );
   }
 
   // Relabelling a value unasked would turn "No trip" at ×1 into a pass at ×½.
-  function askForIntent(rcdMultiple: RcdMultiple): Promise<'add' | 'change' | null> {
+  function askForIntent(rcdMultiple: RcdMultiple): Promise<Intent | null> {
+    const intents: Intent[] = reading.circuitId ? ['change', 'add', 'addRound'] : ['change', 'add'];
     const values = { multiple: formatRcdMultiple(rcdMultiple), value: formatReadingValue(reading) };
     return showDialog({
       title: t('readings.multiple.title', values),
-      actions: [
-        { value: 'change', label: t('readings.multiple.change'), variant: 'tonal' },
-        { value: 'add', label: t('readings.multiple.add', values), variant: 'tonal' },
-      ],
+      actions: intents.map((value) => ({
+        value,
+        label: t(`readings.multiple.${value}`, values),
+        variant: 'tonal',
+      })),
     });
   }
 
   async function chooseMultiple(rcdMultiple: RcdMultiple): Promise<void> {
     if (rcdMultiple === reading.rcdMultiple) return;
     const intent = hasValue(reading) ? await askForIntent(rcdMultiple) : 'change';
-    if (intent === 'add') addReading(rcdMultiple);
+    if (intent === 'add' || intent === 'addRound') addReading(rcdMultiple, intent === 'addRound');
     if (intent === 'change') editSheet((sheet) => setRcdMultiple(sheet, reading.id, rcdMultiple));
   }
 

@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { useIsCompact } from '../../components/useIsCompact';
 import type { Reading } from '../../domain/reading';
 import { findRetest } from '../../domain/readingEdits';
-import { getResult } from '../../domain/readingResult';
+import { getCurrentReadings, getResult } from '../../domain/readingResult';
 import { findNextReading, findRepeatableValue, getSequence } from '../../domain/readingSequence';
 import { findRow } from '../../domain/rows';
 import { isBlank, joinParts } from '../../domain/text';
@@ -38,7 +38,9 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
 
   const sequence = getSequence(sheet, circuitId);
   const goesDownBoard = reading.circuitId !== null && circuitId === undefined;
-  const counted = goesDownBoard ? sequence.filter(({ kind }) => kind === reading.kind) : sequence;
+  const counted = getCurrentReadings(sequence).filter(
+    ({ kind }) => !goesDownBoard || kind === reading.kind,
+  );
   const position = { position: counted.indexOf(reading) + 1, total: counted.length };
   const nextLabel = t(findNextReading(sequence, readingId) ? 'readings.entry.next' : 'common.done');
   const failedReading = findRow(sheet.readings, reading.retestOfId);

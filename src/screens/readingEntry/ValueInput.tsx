@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { Row } from '../../components/Layout';
@@ -27,6 +27,7 @@ function estimateWidthInEms(text: string): number {
 /** A real text input, so that a hardware keyboard, paste and screen readers work. */
 export function ValueInput({ reading, entry, usesKeyboard = false }: ValueCardProps): ReactNode {
   const colors = useColors();
+  const [wasOpenedWithValue] = useState(reading.valueText !== '');
   const largestFontSize = useIsCompact() ? 40 : 60;
 
   if (reading.kind === 'polarity') {
@@ -56,6 +57,7 @@ export function ValueInput({ reading, entry, usesKeyboard = false }: ValueCardPr
         placeholder="–"
         placeholderTextColor={colors.neutral}
         autoFocus={entry !== undefined}
+        selectTextOnFocus={wasOpenedWithValue}
         showSoftInputOnFocus={usesKeyboard}
         blurOnSubmit={false}
         autoCorrect={false}

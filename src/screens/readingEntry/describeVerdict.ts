@@ -11,6 +11,7 @@ type ComparedVerdict = 'withinLimit' | 'belowMinimum' | 'aboveMaximum';
 function describeError(error: MeasurementError, unit: Unit): string {
   if (error === 'wrongUnit') return t('readings.entry.error.wrongUnit', { unit });
   if (error === 'ambiguousPrefix') return t('readings.entry.error.ambiguousPrefix');
+  if (error === 'unfinished') return t('readings.entry.error.unfinished');
   return t(`common.numberError.${error}`);
 }
 

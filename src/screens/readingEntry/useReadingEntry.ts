@@ -5,6 +5,7 @@ import { setReadingValue, type ReadingValue } from '../../domain/readingEdits';
 import { getResult } from '../../domain/readingResult';
 import { findNextReading, getSequence } from '../../domain/readingSequence';
 import { findRow } from '../../domain/rows';
+import { carryTesterSetting } from '../../domain/testerSetting';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { t } from '../../i18n';
 import { useEditorNavigation } from '../../navigation/routes';
@@ -43,6 +44,9 @@ export function useReadingEntry(readingId: string, circuitId: string | undefined
       if (!next) {
         if (navigation.isFocused()) navigation.goBack();
         return;
+      }
+      if (current && store.getState().sheet.status === 'draft') {
+        editSheet((sheet) => carryTesterSetting(sheet, current, next));
       }
       navigation.setParams({ readingId: next.id });
       // The fitter has to turn the tester's dial before the next value.

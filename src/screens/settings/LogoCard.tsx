@@ -26,7 +26,7 @@ export function LogoCard({ logoPath, onChange }: LogoCardProps): ReactNode {
   const styles = useStyles();
   const services = useServices();
   const storage = useStorage();
-  const pickPhotos = usePickPhotos({ allowsMultiple: false });
+  const pickPhotos = usePickPhotos({ allowsMultiple: false, destination: null });
   const showToast = useShowToast();
   const showUndoToast = useUndoToast();
 

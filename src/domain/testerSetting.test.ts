@@ -1,0 +1,39 @@
+import { buildCircuit, buildReading, buildSheet } from '../../test/builders';
+import type { Reading } from './reading';
+import { carryTesterSetting, planRcdRound } from './testerSetting';
+
+const RCD = { kind: 'rcdTrip' } as const;
+
+function carrySetting(takenFields: Partial<Reading>, nextFields: Partial<Reading>) {
+  const taken = buildReading({ circuitId: '1', valueText: '18', ...takenFields });
+  const next = buildReading({ circuitId: '2', ...nextFields });
+  return carryTesterSetting(buildSheet({ readings: [taken, next] }), taken, next).readings[1];
+}
+
+it('carries the test voltage to the next reading', () => {
+  expect(carrySetting({ testVoltageV: 1000 }, {})?.testVoltageV).toBe(1000);
+});
+
+it('carries the RCD multiple to the next circuit', () => {
+  expect(carrySetting({ ...RCD, rcdMultiple: 5 }, RCD)?.rcdMultiple).toBe(5);
+});
+
+it('leaves another multiple of the same circuit as it is', () => {
+  const next = carrySetting({ ...RCD, rcdMultiple: 5 }, { ...RCD, circuitId: '1' });
+  expect(next?.rcdMultiple).toBe(1);
+});
+
+it('carries nothing from a reading that was skipped over', () => {
+  expect(carrySetting({ testVoltageV: 1000, valueText: '' }, {})?.testVoltageV).toBe(500);
+});
+
+it('plans a round only for the RCDs that lack that multiple', () => {
+  const sheet = buildSheet({
+    circuits: ['due', 'done', 'noRcd'].map((id) => buildCircuit({ id })),
+    readings: [
+      buildReading({ ...RCD, circuitId: 'due' }),
+      buildReading({ ...RCD, circuitId: 'done', rcdMultiple: 5 }),
+    ],
+  });
+  expect(planRcdRound(sheet, 5)).toMatchObject([{ circuitId: 'due', rcdMultiple: 5 }]);
+});
