@@ -1,4 +1,5 @@
 import { createTimestamp, getCalendarDate, getClockTime } from '../domain/time';
+import { throwIfCancelled } from '../export/exportJob';
 import { createFileName } from '../export/sharedFiles';
 import { t } from '../i18n';
 import type { FileStore } from '../services/fileSystem/fileSystem';
@@ -69,6 +70,7 @@ async function writeSegments(
       await addProgress(1);
     }
     missingFileCount = await addFiles(job, documents, writer, paths);
+    throwIfCancelled(job.signal);
   });
   return { file, missingFileCount };
 }

@@ -8,7 +8,7 @@ import { timestampSchema } from '../validation/valueSchemas';
  */
 
 export const FORMAT_VERSION = 1;
-export const CHUNK_BYTE_COUNT = 1024 * 1024;
+const CHUNK_BYTE_COUNT = 1024 * 1024;
 
 export const HEADER = `MEGOHM BACKUP ${String(FORMAT_VERSION).padStart(3, '0')}\n`;
 export const HEADER_PATTERN = /^MEGOHM BACKUP (\d{3})\n$/;

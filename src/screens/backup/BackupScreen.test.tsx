@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createBackupOf, mockPickedFile, type Records } from '../../../test/backupFixture';
 import { buildPhoto, buildSheet } from '../../../test/builders';
@@ -52,15 +52,21 @@ describe('Back up', () => {
     expect(await screen.findByText(/^1 photo or PDF is no longer on this phone/)).toBeOnTheScreen();
   });
 
-  it('keeps the user on the screen while it runs', async () => {
-    const { fileSystem } = await openBackupScreen();
-    fileSystem.getFreeByteCount = () => new Promise(() => {});
+  it('keeps the user on the screen until it is cancelled', async () => {
+    const { fileSystem, sharing } = await openBackupScreen();
+    let resumeBackup = () => {};
+    const freeByteCount = new Promise<null>((resolve) => (resumeBackup = () => resolve(null)));
+    fileSystem.getFreeByteCount = () => freeByteCount;
     await pressButton('Back up');
     await screen.findByRole('progressbar', { name: 'Making the backup', value: { now: 30 } });
 
     await pressButton('Back');
+    await screen.findByText('Wait for this to finish, or tap Cancel.');
+    await pressButton('Cancel');
+    await act(async () => resumeBackup());
 
-    expect(await screen.findByText('Wait for this to finish, or tap Cancel.')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Back up' })).toBeOnTheScreen();
+    expect(sharing.shareFile).not.toHaveBeenCalled();
   });
 });
 
