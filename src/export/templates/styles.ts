@@ -61,7 +61,7 @@ tbody { border-bottom: 0.5pt solid ${COLORS.border}; }
 .schedule table { font-size: 7.5pt; line-height: 9.5pt; margin-bottom: 10pt; }
 .schedule small { font-size: 6.5pt; line-height: 8pt; }
 .schedule th, .schedule td { padding: 2pt 3pt; border: 0.5pt solid ${COLORS.border}; }
-.schedule .chip { padding: 0 4pt; font-size: 7.5pt; line-height: 8pt; margin-bottom: 0.5pt; }
+.schedule .chip { padding: 0 4pt; font-size: 7.5pt; line-height: 9pt; margin-bottom: 1pt; }
 .schedule tr:first-child td:first-child { font-weight: 600; }
 .value { display: inline-block; margin-right: 5pt; }
 
