@@ -15,8 +15,8 @@ const MOTOR_WINDING_MINIMUM_MEGOHMS = 5;
 const EXTRA_LOW_VOLTAGE_MINIMUM_MEGOHMS = 0.5;
 const MAX_EXTRA_LOW_VOLTAGE_V = 50;
 
-/** The sheet fields that `deriveLimit` reads. */
-const LIMIT_INPUTS = ['circuits', 'protection', 'standard', 'voltageV', 'equipmentType'] as const;
+/** The sheet fields that `deriveLimit` reads, besides the protection of each circuit. */
+const LIMIT_INPUTS = ['protection', 'standard', 'voltageV', 'equipmentType'] as const;
 
 export function isExtraLowVoltage(voltageV: number | null): boolean {
   return voltageV !== null && voltageV > 0 && voltageV <= MAX_EXTRA_LOW_VOLTAGE_V;
@@ -50,7 +50,10 @@ function deriveInsulationLimit(reading: Reading, sheet: Sheet): LimitFields {
  * Returns the earth loop limit of the device, or null if none is named. A named device never falls
  * back to the default limit, which could pass what the device fails.
  */
-export function deriveDeviceLimit(protection: Protection, sheet: Sheet): LimitFields | null {
+export function deriveDeviceLimit(
+  protection: Protection,
+  sheet: Pick<Sheet, 'standard' | 'voltageV'>,
+): LimitFields | null {
   const { deviceType, ratingA, earthLoopLimitOhms } = protection;
   if (deviceType === null) return null;
   if (deviceType === 'other') {
@@ -106,6 +109,13 @@ export function applyLimit(reading: Reading, limit: LimitFields): Reading {
   return applyChanges(reading, isSameLimit ? limit : { ...limit, overrideResult: null });
 }
 
+/** True after an edit of a circuit's text, which arrives with every key press. */
+function hasSameCircuitProtections(previous: Sheet, sheet: Sheet): boolean {
+  const listProtections = ({ circuits }: Sheet): [string, Protection][] =>
+    circuits.map(({ id, protection }) => [id, protection]);
+  return isEqual(listProtections(previous), listProtections(sheet));
+}
+
 /**
  * Recomputes the derived limits that the edit from `previous` to `sheet` can have affected. A
  * typed limit stays, and so does the limit against which a retested reading failed.
@@ -113,6 +123,7 @@ export function applyLimit(reading: Reading, limit: LimitFields): Reading {
 export function refreshLimits(previous: Sheet, sheet: Sheet): Sheet {
   const hasSameInputs =
     LIMIT_INPUTS.every((key) => previous[key] === sheet[key]) &&
+    hasSameCircuitProtections(previous, sheet) &&
     previous.readings.length === sheet.readings.length;
   const retestedIds = new Set(sheet.readings.map((reading) => reading.retestOfId));
 

@@ -48,7 +48,7 @@ export function AddCircuitsScreen({ navigation }: EditorScreenProps<'AddCircuits
         </Text>
       </Card>
       <CircuitDesignFields
-        design={design}
+        {...design}
         onChange={(changes) => setDesign((current) => ({ ...current, ...changes }))}
       />
     </EditorSubScreen>

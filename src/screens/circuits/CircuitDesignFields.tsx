@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
@@ -16,12 +16,14 @@ const PHASE_CHOICES = PHASE_COUNTS.map((value) => ({
   label: t(`terms.phaseCount${value}`),
 }));
 
-interface CircuitDesignFieldsProps {
-  design: CircuitDesign;
+interface CircuitDesignFieldsProps extends CircuitDesign {
   onChange: (changes: Partial<CircuitDesign>) => void;
 }
 
-export function CircuitDesignFields({ design, onChange }: CircuitDesignFieldsProps): ReactNode {
+export const CircuitDesignFields = memo(function CircuitDesignFields({
+  onChange,
+  ...design
+}: CircuitDesignFieldsProps): ReactNode {
   return (
     <>
       <Section title={t('circuits.protection.title')}>
@@ -49,4 +51,4 @@ export function CircuitDesignFields({ design, onChange }: CircuitDesignFieldsPro
       </Section>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { Card, ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
@@ -23,6 +23,11 @@ export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'
   const sheet = useSheet();
   const { editSheet } = useEditorActions();
   const context = useReadingContext();
+  const changeCircuit = useCallback(
+    (changes: Partial<Circuit>) =>
+      editSheet((current) => updateCircuit(current, circuitId, changes, context)),
+    [circuitId, context, editSheet],
+  );
 
   const index = sheet.circuits.findIndex(({ id }) => id === circuitId);
   const circuit = sheet.circuits[index];
@@ -33,10 +38,6 @@ export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'
     (other) => other !== circuit && other.number.trim() === circuit.number.trim(),
   );
   const supersededIds = getSupersededIds(readings);
-
-  function changeCircuit(changes: Partial<Circuit>): void {
-    editSheet((current) => updateCircuit(current, circuitId, changes, context));
-  }
 
   const nextAction = nextCircuit && {
     label: t('circuits.next'),
@@ -87,7 +88,12 @@ export function CircuitScreen({ route, navigation }: EditorScreenProps<'Circuit'
         )}
         <AddReadingButton circuitId={circuitId} />
       </Section>
-      <CircuitDesignFields design={circuit} onChange={changeCircuit} />
+      <CircuitDesignFields
+        protection={circuit.protection}
+        phaseCount={circuit.phaseCount}
+        cableSizeMm2={circuit.cableSizeMm2}
+        onChange={changeCircuit}
+      />
     </EditorSubScreen>
   );
 }

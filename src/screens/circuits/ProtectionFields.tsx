@@ -10,9 +10,10 @@ import { BREAKER_CURVES } from '../../domain/earthLoopLimit';
 import type { Protection } from '../../domain/protection';
 import { RCD_TYPES } from '../../domain/rcdLimit';
 import { deriveDeviceLimit } from '../../domain/readingLimit';
+import { useSheetFields } from '../../hooks/useSheetFields';
 import { t } from '../../i18n';
 import { formatLimitBasis, formatPassLimit } from '../../i18n/formatReading';
-import { useEditorActions, useSheet } from '../../providers/EditorProvider';
+import { useEditorActions } from '../../providers/EditorProvider';
 import { STANDARD_CHOICES } from '../shared/standardChoices';
 import { useRequireStandard } from './useRequireStandard';
 
@@ -35,7 +36,7 @@ interface ProtectionFieldsProps {
 }
 
 export function ProtectionFields({ protection, onChange }: ProtectionFieldsProps): ReactNode {
-  const sheet = useSheet();
+  const sheet = useSheetFields('standard', 'voltageV');
   const { updateFields } = useEditorActions();
   const requireStandard = useRequireStandard();
   const deviceLimit = deriveDeviceLimit(protection, sheet);

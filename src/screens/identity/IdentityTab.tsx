@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
@@ -11,9 +12,10 @@ import { SelectField } from '../../components/SelectField';
 import { listIdentityBlockers } from '../../domain/readiness';
 import { EQUIPMENT_TYPES, TEST_TYPES } from '../../domain/sheet';
 import { useScrollTargets } from '../../hooks/useScrollTargets';
+import { useSheetFields } from '../../hooks/useSheetFields';
 import { t } from '../../i18n';
 import { useEditorNavigation } from '../../navigation/routes';
-import { useEditorActions, useEditorStore, useSheet } from '../../providers/EditorProvider';
+import { useEditorActions, useEditorState, useEditorStore } from '../../providers/EditorProvider';
 import { NextSectionButton } from '../editor/NextSectionButton';
 import { SheetTextField } from '../editor/SheetTextField';
 import { InstrumentPicker } from './InstrumentPicker';
@@ -31,7 +33,17 @@ const TEST_TYPE_OPTIONS = TEST_TYPES.map((value) => ({
 export function IdentityTab(): ReactNode {
   const navigation = useEditorNavigation();
   const store = useEditorStore();
-  const sheet = useSheet();
+  const sheet = useSheetFields(
+    'number',
+    'equipmentType',
+    'ratingA',
+    'voltageV',
+    'testType',
+    'testDate',
+  );
+  const blockerTypes = useEditorState(
+    useShallow((state) => listIdentityBlockers(state.sheet).map(({ type }) => type)),
+  );
   const { updateFields } = useEditorActions();
   const { scrollRef, recordTarget, scrollToTarget } = useScrollTargets();
 
@@ -49,8 +61,7 @@ export function IdentityTab(): ReactNode {
   );
 
   function getError(type: 'missingSite' | 'missingBoard'): string | undefined {
-    const isMissing = listIdentityBlockers(sheet).some((blocker) => blocker.type === type);
-    return showsErrors && isMissing ? t(`terms.blocker.${type}`) : undefined;
+    return showsErrors && blockerTypes.includes(type) ? t(`terms.blocker.${type}`) : undefined;
   }
 
   return (

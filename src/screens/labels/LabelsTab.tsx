@@ -7,8 +7,9 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { LABEL_STATUSES, type LabelStatus } from '../../domain/sheet';
+import { useSheetFields } from '../../hooks/useSheetFields';
 import { t } from '../../i18n';
-import { useEditorActions, useSheet } from '../../providers/EditorProvider';
+import { useEditorActions } from '../../providers/EditorProvider';
 import { NextSectionButton } from '../editor/NextSectionButton';
 import { SheetTextField } from '../editor/SheetTextField';
 
@@ -26,7 +27,7 @@ const STATUS_CHOICES: Choice<LabelStatus>[] = LABEL_STATUSES.map((value) => ({
 }));
 
 export function LabelsTab(): ReactNode {
-  const sheet = useSheet();
+  const sheet = useSheetFields('labelStatus', 'asBuiltUpdated');
   const { updateFields } = useEditorActions();
   return (
     <Screen isTab>

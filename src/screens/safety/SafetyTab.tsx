@@ -6,8 +6,9 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { ISOLATION_STEPS } from '../../domain/safety';
+import { useSheetFields } from '../../hooks/useSheetFields';
 import { t } from '../../i18n';
-import { useEditorActions, useSheet } from '../../providers/EditorProvider';
+import { useEditorActions } from '../../providers/EditorProvider';
 import { NextSectionButton } from '../editor/NextSectionButton';
 import { SheetTextField } from '../editor/SheetTextField';
 import { TimestampSwitch } from './TimestampSwitch';
@@ -19,7 +20,7 @@ const STEP_ICONS = {
 } as const;
 
 export function SafetyTab(): ReactNode {
-  const sheet = useSheet();
+  const sheet = useSheetFields('testerProved', 'supplyRestoredAt');
   const { updateFields } = useEditorActions();
   return (
     <Screen isTab>
