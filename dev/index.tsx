@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { connectDevServer } from './connectDevServer';
 import { loadSamples } from './samples/loadSamples';
+import { loadSeeds } from './samples/loadSeeds';
 import { applySimulations } from './services/applySimulations';
 import { createPreviewServices } from './services/createPreviewServices';
 import { acquireTabLock } from './shell/acquireTabLock';
@@ -19,6 +20,8 @@ async function startPreview(): Promise<void> {
   const services = createPreviewServices();
   if (__DEV__) await connectDevServer(services);
   if (parameters.get('samples') === '1') await loadSamples(services);
+  const seedList = parameters.get('seed');
+  if (seedList) await loadSeeds(services, seedList);
 
   const simulationNames = parameters.getAll('simulate').flatMap((value) => value.split(','));
   const simulatedServices = applySimulations(services, simulationNames);
