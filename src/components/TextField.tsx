@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import { TextInput as NativeTextInput, View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { exceedsLength, MAX_TEXT_LENGTH, truncateToLength } from '../domain/text';
@@ -74,7 +74,10 @@ export function TextField({
         <TextInput
           label={label}
           aria-label={label}
-          value={value}
+          // Paper restarts the label's animation whenever `value` changes, and needs to know only
+          // whether there is text. The text itself goes straight to the native input.
+          value={value === '' ? '' : 'filled'}
+          render={(nativeProps) => <NativeTextInput {...nativeProps} value={value} />}
           error={hasError}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}

@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
 import type { Row } from '../domain/rows';
 import type { SheetCollections } from '../domain/sheet';
@@ -51,9 +52,17 @@ export async function loadCollections(orm: Orm, sheetId: string): Promise<SheetC
   };
 }
 
+/** Returns the SET clause of an upsert that overwrites every column outside the primary key. */
+function buildOverwrite(table: CollectionTable): Record<string, SQL> {
+  const { sheetId, id, ...columns } = getTableColumns(table);
+  return Object.fromEntries(
+    Object.keys(columns).map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+  );
+}
+
 /**
- * Replaces the rows that are not the same object at the same index in `saved` and `sheet`. No
- * foreign key refers to these rows, so deleting one cascades to nothing.
+ * Writes the rows that are not the same object at the same index in `saved` and `sheet`, and
+ * deletes those that are gone. An edit of one row takes one statement.
  */
 export async function saveCollections(
   orm: Orm,
@@ -64,9 +73,11 @@ export async function saveCollections(
     const table: CollectionTable = TABLES[name];
     const savedRows: Row[] = saved?.[name] ?? [];
     const rows: Row[] = sheet[name];
+    if (rows === savedRows) continue;
 
-    const staleIds = savedRows.filter((row, index) => row !== rows[index]).map((row) => row.id);
-    for (const ids of splitIntoBatches(staleIds)) {
+    const currentIds = new Set(rows.map((row) => row.id));
+    const removedIds = savedRows.map((row) => row.id).filter((id) => !currentIds.has(id));
+    for (const ids of splitIntoBatches(removedIds)) {
       await orm.delete(table).where(and(eq(table.sheetId, sheet.id), inArray(table.id, ids)));
     }
 
@@ -74,7 +85,10 @@ export async function saveCollections(
       row === savedRows[position] ? [] : [{ ...row, sheetId: sheet.id, position }],
     );
     for (const batch of splitIntoBatches(changedRows)) {
-      await orm.insert(table).values(batch as CollectionTable['$inferInsert'][]);
+      await orm
+        .insert(table)
+        .values(batch as CollectionTable['$inferInsert'][])
+        .onConflictDoUpdate({ target: [table.sheetId, table.id], set: buildOverwrite(table) });
     }
   }
 }

@@ -64,13 +64,13 @@ it('stores a removal, an insertion and a new order together', async () => {
   expect(readings.map(({ id }) => id)).toEqual(['c', 'd', 'a']);
 });
 
-it.each([5, 500])('changes three rows for one value among %d readings', async (length) => {
+it.each([5, 500])('changes two rows for one value among %d readings', async (length) => {
   const readings = Array.from({ length }, () => buildReading());
   const saved = await saveAndLoad(null, buildSheet({ readings }));
   const changesBefore = await countRowChanges();
 
   await saveAndLoad(saved, setReadingValue(saved, readings[2]!.id, { valueText: '250' }));
 
-  // The sheet's row, and the reading's delete and insert.
-  expect((await countRowChanges()) - changesBefore).toBe(3);
+  // The sheet's row and the reading's row.
+  expect((await countRowChanges()) - changesBefore).toBe(2);
 });

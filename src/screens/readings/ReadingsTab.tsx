@@ -18,6 +18,9 @@ import { ReadingRow } from './ReadingRow';
 import { ReadingsActions } from './ReadingsActions';
 import { StandardTestsCard } from './StandardTestsCard';
 
+/** Two circuit cards beyond each edge of the screen. Each card has six controls to mount. */
+const DRAW_DISTANCE = 220;
+
 function renderItem({ item }: { item: ListItem }): ReactElement {
   switch (item.type) {
     case 'heading':
@@ -57,6 +60,7 @@ export function ReadingsTab(): ReactNode {
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
