@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { SheetSummary } from '../../domain/sheetSummary';
 import { t } from '../../i18n';
+import { useRootNavigation } from '../../navigation/routes';
 import { BackupReminder } from '../backup/BackupReminder';
 import { SheetRow } from './SheetRow';
 import { useDeleteSheet } from './useDeleteSheet';
@@ -23,6 +24,7 @@ interface SheetListProps {
 
 export function SheetList({ list, selection, onClearFilter }: SheetListProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const navigation = useRootNavigation();
   const listRef = useRef<FlashListRef<SheetSummary>>(null);
   const duplicateSheet = useDuplicateSheet();
   const deleteSheet = useDeleteSheet();
@@ -48,6 +50,8 @@ export function SheetList({ list, selection, onClearFilter }: SheetListProps): R
         />
       )}
       onEndReached={() => {
+        // A covered screen can measure its rows as zero high, and would then load every page.
+        if (!navigation.isFocused()) return;
         if (list.hasNextPage) void list.fetchNextPage({ cancelRefetch: false });
       }}
       onEndReachedThreshold={1}
