@@ -13,6 +13,7 @@ const ZERO_COUNTS = {
   identicalSheetCount: 0,
   photoCount: 0,
   pdfCount: 0,
+  linkCount: 0,
   conflictingRevisionCount: 0,
   missingFileCount: 0,
   /** The size of the added files. */
@@ -40,6 +41,7 @@ function addPlanCounts(counts: RestoreCounts, plan: MergePlan): void {
   counts.identicalSheetCount += plan.identicalSheetCount;
   counts.photoCount += listPaths(DIRECTORIES.photos).length;
   counts.pdfCount += new Set(pdfPaths).size;
+  counts.linkCount += plan.links.length;
   counts.conflictingRevisionCount += plan.conflictingRevisionCount;
   counts.missingFileCount += plan.missingFileCount;
   counts.byteCount += sumByteCounts(plan.files.map((file) => file.entry));

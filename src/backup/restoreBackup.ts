@@ -1,7 +1,9 @@
+import type { Link } from '../domain/link';
 import { createTimestamp } from '../domain/time';
 import { throwIfCancelled } from '../export/exportJob';
 import { UPLOAD_KEY_SECRET } from '../services/secretStore/secretStore';
 import { deleteFiles, listReferencedPaths } from '../storage/deletion';
+import { insertLink } from '../storage/linkRepository';
 import { handovers } from '../storage/schema/handovers';
 import { restoredCopies } from '../storage/schema/restoredCopies';
 import { loadSettings, saveSettings } from '../storage/settingsRepository';
@@ -60,6 +62,7 @@ async function restoreSettings(
 async function mergeSegments(context: RestoreContext, includesSettings: boolean): Promise<void> {
   const { archive, orm, services } = context;
   const handoverRows: HandoverRow[] = [];
+  const links: Link[] = [];
   for (const entry of archive.segments) {
     const segment = await readSegment(services.sqlite, archive, entry);
     const plan = await planSegment(context, segment);
@@ -69,12 +72,14 @@ async function mergeSegments(context: RestoreContext, includesSettings: boolean)
     for (const sheet of plan.sheets) await saveSheet(orm, null, sheet);
     for (const origin of plan.copyOrigins) await orm.insert(restoredCopies).values(origin);
     handoverRows.push(...plan.handovers);
+    links.push(...plan.links);
     await context.addProgress(entry.byteCount);
   }
   // The log keeps the order of issue, which runs across segments.
   handoverRows.sort((first, second) => first.sequence - second.sequence);
   for (const { sequence, ...handover } of handoverRows)
     await orm.insert(handovers).values(handover);
+  for (const link of links) await insertLink(orm, link);
 }
 
 /** Restored sheets keep their old times, from which the reminder would be due at once. */

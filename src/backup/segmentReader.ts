@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import type { Link } from '../domain/link';
 import type { Sheet } from '../domain/sheet';
 import type { SqlConnection, Sqlite } from '../services/sqlite/sqlite';
 import { createOrm } from '../storage/database';
 import { migrateDatabase, NewerDatabaseError } from '../storage/migrate';
 import { handovers } from '../storage/schema/handovers';
+import { links } from '../storage/schema/links';
 import { restoredCopies } from '../storage/schema/restoredCopies';
 import { settings } from '../storage/schema/settings';
 import { loadSettings } from '../storage/settingsRepository';
@@ -12,6 +14,7 @@ import { collectBytes, type Archive, type ArchiveEntry } from './archive/archive
 import { BackupError } from './backupJob';
 import { loadSheets } from './loadSheets';
 import { handoverRowSchema, type HandoverRow } from './validation/handoverSchema';
+import { linkSchema } from './validation/linkSchema';
 import { portableSettingsSchema, type PortableSettings } from './validation/settingsSchema';
 import { parseSheet } from './validation/sheetSchema';
 
@@ -29,6 +32,7 @@ export interface Segment {
   sheets: Sheet[];
   copyOrigins: CopyOrigin[];
   handovers: HandoverRow[];
+  links: Link[];
   settings: PortableSettings | null;
 }
 
@@ -47,6 +51,7 @@ async function readRecords(connection: SqlConnection): Promise<Segment> {
     sheets: (await loadSheets(orm)).map(parseSheet),
     copyOrigins: z.array(copyOriginSchema).parse(await orm.select().from(restoredCopies)),
     handovers: z.array(handoverRowSchema).parse(await orm.select().from(handovers)),
+    links: z.array(linkSchema).parse(await orm.select().from(links)),
     settings: hasSettings ? portableSettingsSchema.parse(await loadSettings(orm)) : null,
   };
 }

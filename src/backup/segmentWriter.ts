@@ -5,6 +5,7 @@ import type { Sqlite } from '../services/sqlite/sqlite';
 import { openDatabase, type Orm } from '../storage/database';
 import { listReferencedPaths } from '../storage/deletion';
 import { handovers } from '../storage/schema/handovers';
+import { links } from '../storage/schema/links';
 import { restoredCopies } from '../storage/schema/restoredCopies';
 import { settings } from '../storage/schema/settings';
 import * as collectionTables from '../storage/schema/sheetCollections';
@@ -43,13 +44,20 @@ export async function copySheets(source: Orm, target: Orm, sheetIds: string[]): 
   }
 }
 
+function copyLinks(source: Orm, target: Orm, handoverCondition: SQL): Promise<void> {
+  const handoverIds = source.select({ id: handovers.id }).from(handovers).where(handoverCondition);
+  return copyRows(source, target, links, inArray(links.handoverId, handoverIds));
+}
+
 /** Copies the rows of sheets that only a full backup may hold. */
 export async function copyPrivateRows(source: Orm, target: Orm, sheetIds: string[]): Promise<void> {
   await copyRows(source, target, restoredCopies, inArray(restoredCopies.sheetId, sheetIds));
+  await copyLinks(source, target, inArray(handovers.sheetId, sheetIds));
 }
 
 export async function copyPacksAndSettings(source: Orm, target: Orm): Promise<void> {
   await copyRows(source, target, handovers, isNull(handovers.sheetId));
+  await copyLinks(source, target, isNull(handovers.sheetId));
   const current = await loadSettings(source);
   const keys = portableSettingsSchema.keyof().options;
   await target

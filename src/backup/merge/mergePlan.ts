@@ -1,3 +1,4 @@
+import type { Link } from '../../domain/link';
 import type { Sheet } from '../../domain/sheet';
 import type { Services } from '../../services/services';
 import type { Orm } from '../../storage/database';
@@ -33,6 +34,9 @@ export interface MergePlan {
   sheets: Sheet[];
   copyOrigins: CopyOrigin[];
   handovers: HandoverRow[];
+  /** The id on the phone of each handover that is added or already there. */
+  handoverIdsBySourceId: Map<string, string>;
+  links: Link[];
   files: PlannedFile[];
   /** Of `sheets`, those that are copies. */
   copyCount: number;
@@ -67,6 +71,8 @@ export function createEmptyPlan(): MergePlan {
     sheets: [],
     copyOrigins: [],
     handovers: [],
+    handoverIdsBySourceId: new Map(),
+    links: [],
     files: [],
     copyCount: 0,
     identicalSheetCount: 0,

@@ -7,6 +7,7 @@ import { createSheetNumber } from '../../domain/sheetNumber';
 import { getCalendarDate } from '../../domain/time';
 import { listRevisions } from '../../storage/handoverRepository';
 import { handovers } from '../../storage/schema/handovers';
+import { links } from '../../storage/schema/links';
 import { loadSheet } from '../../storage/sheetRepository';
 import { loadSheets } from '../loadSheets';
 import type { Segment } from '../segmentReader';
@@ -17,11 +18,19 @@ import { hashSheetContent, withdrawUnearnedApprovals } from './restoredSheet';
 
 function planNewHandover(context: MergeContext, plan: MergePlan, handover: HandoverRow): void {
   const isIdTaken = context.handoverIds.has(handover.id);
-  plan.handovers.push({
-    ...handover,
-    id: isIdTaken ? context.services.cryptography.createId() : handover.id,
-    filePath: planNewFile(context, plan, handover.filePath),
-  });
+  const id = isIdTaken ? context.services.cryptography.createId() : handover.id;
+  plan.handoverIdsBySourceId.set(handover.id, id);
+  plan.handovers.push({ ...handover, id, filePath: planNewFile(context, plan, handover.filePath) });
+}
+
+function planIdenticalHandover(
+  context: MergeContext,
+  plan: MergePlan,
+  handover: HandoverRow,
+  stored: Handover,
+): void {
+  plan.handoverIdsBySourceId.set(handover.id, stored.id);
+  planMissingFile(context, plan, handover.filePath, stored.filePath);
 }
 
 /** Adds to the sheet with `sheetId` those of `revisions` whose number it has not issued. */
@@ -38,7 +47,7 @@ function planRevisions(
       const sheets = revision.sheets.map((issued) => ({ ...issued, id: sheetId }));
       planNewHandover(context, plan, { ...revision, sheetId, sheets });
     } else if (stored.sha256 === revision.sha256) {
-      planMissingFile(context, plan, revision.filePath, stored.filePath);
+      planIdenticalHandover(context, plan, revision, stored);
     } else {
       plan.conflictingRevisionCount += 1;
     }
@@ -97,9 +106,16 @@ async function planPacks(context: MergeContext, plan: MergePlan, segment: Segmen
   for (const pack of segment.handovers.filter(({ sheetId }) => sheetId === null)) {
     const [stored] = await context.orm.select().from(handovers).where(eq(handovers.id, pack.id));
     if (!stored) planNewHandover(context, plan, pack);
-    else if (stored.sha256 === pack.sha256) {
-      planMissingFile(context, plan, pack.filePath, stored.filePath);
-    }
+    else if (stored.sha256 === pack.sha256) planIdenticalHandover(context, plan, pack, stored);
+  }
+}
+
+/** A link that the phone already has keeps its stored state. */
+async function planLinks({ orm }: MergeContext, plan: MergePlan, segment: Segment): Promise<void> {
+  for (const link of segment.links) {
+    const handoverId = plan.handoverIdsBySourceId.get(link.handoverId);
+    const isStored = (await orm.$count(links, eq(links.id, link.id))) > 0;
+    if (handoverId !== undefined && !isStored) plan.links.push({ ...link, handoverId });
   }
 }
 
@@ -117,6 +133,7 @@ export async function planSegment(context: MergeContext, segment: Segment): Prom
     planRevisions(context, plan, targetId, revisions, await listRevisions(orm, targetId));
   }
   await planPacks(context, plan, segment);
+  await planLinks(context, plan, segment);
   plan.copyOrigins.push(
     ...segment.copyOrigins.filter(({ sheetId }) => findRow(plan.sheets, sheetId)),
   );

@@ -42,6 +42,7 @@ export const backup = {
       copyCount: 'Sheets that differ',
       photoCount: 'Photos',
       pdfCount: 'Issued PDFs',
+      linkCount: 'Shared links',
       identicalSheetCount: 'Sheets already here',
     },
     countHints: {

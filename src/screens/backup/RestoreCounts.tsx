@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { FigureRow } from './FigureRow';
 
-const ADDITIONS = ['newSheetCount', 'copyCount', 'photoCount', 'pdfCount'] as const;
+const ADDITIONS = ['newSheetCount', 'copyCount', 'photoCount', 'pdfCount', 'linkCount'] as const;
 const ROWS = [...ADDITIONS, 'identicalSheetCount'] as const;
 const WARNINGS = ['missingFileCount', 'conflictingRevisionCount'] as const;
 

@@ -1,11 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BackupError } from '../../backup/backupJob';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { CancellableProgress } from '../../components/CancellableProgress';
 import { Notice } from '../../components/Notice';
-import { ProgressStatus } from '../../components/ProgressStatus';
 import { t } from '../../i18n';
 import type { TaskStatus } from './useBackupTask';
 
@@ -40,13 +37,10 @@ export function TaskControls({
     );
   }
   return (
-    <Row>
-      <View style={styles.progress}>
-        <ProgressStatus label={progressLabel} fraction={task.progress} />
-      </View>
-      <Button label={t('common.cancel')} variant="text" onPress={task.cancelTask} />
-    </Row>
+    <CancellableProgress
+      label={progressLabel}
+      fraction={task.progress}
+      onCancel={task.cancelTask}
+    />
   );
 }
-
-const styles = StyleSheet.create({ progress: { flex: 1 } });
