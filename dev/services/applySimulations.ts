@@ -5,6 +5,8 @@ import {
   simulateCorruptDatabase,
   simulateFullDisk,
   simulateNewerDatabase,
+  simulateReadFailure,
+  simulateSlowDisk,
 } from './storageSimulations';
 
 /** Treats the first JPEG that the app looks up as missing. The file itself stays intact. */
@@ -30,6 +32,17 @@ const SIMULATIONS: Record<string, (services: Services) => Partial<Services>> = {
   'corrupt-database': simulateCorruptDatabase,
   'newer-database': simulateNewerDatabase,
   'full-disk': simulateFullDisk,
+  'slow-disk': simulateSlowDisk,
+  'read-failure': simulateReadFailure,
+  // The editor calls `createId` while it renders a new sheet.
+  crash: ({ cryptography }) => ({
+    cryptography: {
+      ...cryptography,
+      createId() {
+        throw new Error('Simulated crash');
+      },
+    },
+  }),
   'camera-denied': ({ photoPicker }) => ({
     photoPicker: { ...photoPicker, takePhoto: async () => ({ outcome: 'denied' }) },
   }),

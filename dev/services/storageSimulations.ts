@@ -4,6 +4,8 @@ import type { FileStore } from '../../src/services/fileSystem/fileSystem';
 import type { Services } from '../../src/services/services';
 import type { Sqlite, SqlValue } from '../../src/services/sqlite/sqlite';
 
+const RECORD_QUERY = /^select .* from "(sheets|handovers)"/;
+
 type Rows = SqlValue[][];
 type QueryInterceptor = (sql: string, runQuery: () => Promise<Rows>) => Promise<Rows>;
 
@@ -65,20 +67,20 @@ export function simulateBackupReminder({ sqlite }: Services): Partial<Services> 
   };
 }
 
-function showDiskFullCheckbox(): HTMLInputElement {
+function showFaultCheckbox(text: string): HTMLInputElement {
   const checkbox = Object.assign(document.createElement('input'), {
     type: 'checkbox',
     checked: true,
   });
   const label = Object.assign(document.createElement('label'), { className: 'preview-toggle' });
-  label.append(checkbox, 'Disk full');
+  label.append(checkbox, text);
   document.body.append(label);
   return checkbox;
 }
 
 /** Fails every insert, update and file write while a checkbox above the app is ticked. */
 export function simulateFullDisk({ fileSystem, sqlite }: Services): Partial<Services> {
-  const checkbox = showDiskFullCheckbox();
+  const checkbox = showFaultCheckbox('Disk full');
 
   async function guardWrite<Result>(write: () => Promise<Result>): Promise<Result> {
     if (checkbox.checked) throw new Error('database or disk is full');
@@ -103,6 +105,43 @@ export function simulateFullDisk({ fileSystem, sqlite }: Services): Partial<Serv
       documents: guardStore(fileSystem.documents),
       cache: guardStore(fileSystem.cache),
       getFreeByteCount: async () => (checkbox.checked ? 0 : fileSystem.getFreeByteCount()),
+    },
+  };
+}
+
+/** Fails every read of sheets and handovers while a checkbox above the app is ticked. */
+export function simulateReadFailure({ sqlite }: Services): Partial<Services> {
+  const checkbox = showFaultCheckbox('Reads fail');
+  return {
+    sqlite: interceptQueries(sqlite, async (sql, runQuery) => {
+      if (checkbox.checked && RECORD_QUERY.test(sql)) throw new Error('disk I/O error');
+      return runQuery();
+    }),
+  };
+}
+
+/** Blocks reads of sheets and handovers, and file imports, until a checkbox above the app is cleared. */
+export function simulateSlowDisk({ fileSystem, sqlite }: Services): Partial<Services> {
+  const checkbox = showFaultCheckbox('Disk busy');
+  const { documents } = fileSystem;
+
+  async function deferOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    if (checkbox.checked) {
+      await new Promise((resolve) => checkbox.addEventListener('change', resolve, { once: true }));
+    }
+    return operation();
+  }
+
+  return {
+    sqlite: interceptQueries(sqlite, (sql, runQuery) =>
+      RECORD_QUERY.test(sql) ? deferOperation(runQuery) : runQuery(),
+    ),
+    fileSystem: {
+      ...fileSystem,
+      documents: {
+        ...documents,
+        importFile: (...parameters) => deferOperation(() => documents.importFile(...parameters)),
+      },
     },
   };
 }

@@ -33,6 +33,10 @@ export class AppPage {
     await this.getButton(name).tap();
   }
 
+  async tapButtons(...names: (string | RegExp)[]) {
+    for (const name of names) await this.tapButton(name);
+  }
+
   async chooseOption(group: string, option: string) {
     await this.getControl('radiogroup', group)
       .getByRole('radio', { name: option, exact: true })

@@ -63,11 +63,15 @@ export class EditorPage extends AppPage {
     await this.openTab('QA');
     await this.tapButton(role);
     await this.fillField('Name', name);
+    await this.drawSignature();
+    await this.tapButton('Sign');
+  }
+
+  async drawSignature() {
     const points = Array.from({ length: 24 }, (_, index) => ({
       x: 0.12 + index * 0.032 + Math.cos(index) * 0.05,
       y: 0.5 + Math.sin(index) * (0.3 - index * 0.01),
     }));
     await dragFinger(this.getControl('img', 'Signature pad'), points);
-    await this.tapButton('Sign');
   }
 }

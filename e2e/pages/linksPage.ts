@@ -20,6 +20,10 @@ export class LinksPage extends AppPage {
   async shareAsLink() {
     await this.getButton('Share as link').last().tap();
     await this.tapButton('Upload and share');
+    return this.readSharedUrl();
+  }
+
+  async readSharedUrl() {
     const shareSheet = this.page.getByRole('dialog', { name: /share sheet/ });
     const text = await shareSheet.getByRole('paragraph').textContent();
     await shareSheet.getByRole('button', { name: 'Close' }).tap();

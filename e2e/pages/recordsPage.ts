@@ -22,12 +22,16 @@ export class RecordsPage extends AppPage {
     return new EditorPage(this.page);
   }
 
-  /** Swipes a row to the left and taps one of the actions under it. */
-  async swipeRow(row: Locator, action: 'Duplicate' | 'Delete') {
+  async revealSwipeActions(row: Locator) {
     await dragFinger(
       row,
       [0.85, 0.7, 0.55, 0.4, 0.25, 0.1].map((x) => ({ x, y: 0.6 })),
     );
+  }
+
+  /** Swipes a row to the left and taps one of the actions under it. */
+  async swipeRow(row: Locator, action: 'Duplicate' | 'Delete') {
+    await this.revealSwipeActions(row);
     await this.page.getByLabel(action, { exact: true }).first().tap();
   }
 }
