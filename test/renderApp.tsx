@@ -1,4 +1,4 @@
-import { cleanup, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { configure, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import type { Section } from '../src/domain/sections';
@@ -17,8 +17,11 @@ interface AppOptions {
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// The library's own cleanup first yields to timers, whose updates would then run outside act().
-afterEach(() => cleanup());
+// The whole app runs on real timers and storage, so its updates arrive outside act(). The tests
+// wait for what the user would see instead.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 const user = userEvent.setup();
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 export const MAX_NUMBER_LENGTH = 30;
-export const MAX_NUMBER = 999_999_999;
+const MAX_NUMBER = 999_999_999;
 
 export type DecimalError =
   | 'notANumber'

@@ -29,3 +29,9 @@ export function updateDefect(sheet: Sheet, defectId: string, changes: Partial<De
   const defect = findRow(sheet.defects, defectId) ?? createDefect(defectId);
   return applyChanges(sheet, { defects: upsertRow(sheet.defects, { ...defect, ...changes }) });
 }
+
+/** The defect takes the reading's id, so logging it again finds it instead of adding another. */
+export function addReadingDefect(sheet: Sheet, readingId: string, description: string): Sheet {
+  if (findRow(sheet.defects, readingId)) return sheet;
+  return updateDefect(sheet, readingId, { description, severity: 'major' });
+}

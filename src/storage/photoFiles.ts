@@ -6,7 +6,7 @@ import type { Services } from '../services/services';
 import { DIRECTORIES, type Storage } from './storage';
 
 const PHOTO_ENCODING: JpegOptions = { maxEdgePixels: 1600, quality: 0.8 };
-const LOGO_EDGE_PIXELS = 400;
+export const LOGO_EDGE_PIXELS = 400;
 const MIN_FREE_BYTE_COUNT = 50 * 1024 * 1024;
 
 export async function isStorageLow(fileSystem: FileSystem): Promise<boolean> {

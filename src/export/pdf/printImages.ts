@@ -1,6 +1,7 @@
 import type { Photo } from '../../domain/photo';
 import { t } from '../../i18n';
 import type { JpegOptions } from '../../services/imageProcessor/imageProcessor';
+import { LOGO_EDGE_PIXELS } from '../../storage/photoFiles';
 import { throwIfCancelled, type ExportJob } from '../exportJob';
 import type { Letterhead, ReportContent } from '../reportContent';
 import type { PrintPhoto } from '../templates/photoSection';
@@ -20,8 +21,6 @@ const PRINT_ENCODINGS: JpegOptions[] = [
   { maxEdgePixels: 800, quality: 0.5 },
   { maxEdgePixels: 600, quality: 0.4 },
 ];
-
-const LOGO_EDGE_PIXELS = 400;
 
 export class UnreadablePhotoError extends Error {
   override name = 'UnreadablePhotoError';

@@ -1,5 +1,4 @@
 export const qa = {
-  checklist: 'Checklist',
   recommendation: 'Recommendation',
   conditions: 'Conditions',
   reviewer: 'Reviewer name',

@@ -31,8 +31,8 @@ export function DeleteAllDataScreen(): ReactNode {
     async mutationFn() {
       if (!(await revokeOrConfirm(ALL_LINKS))) return;
       await deleteServerConnection(secretStore);
-      await fileSystem.clearCache();
       await deleteAllRecords(storage);
+      await fileSystem.clearCache();
       // The disclaimer is no longer accepted, so the app returns to its first screen.
       await reloadSettings();
     },
