@@ -9,8 +9,9 @@ async function openMockedConnection() {
     executeForRawResultAsync: jest.fn(async () => ({ getAllAsync: async () => [['Plant B', 63]] })),
     finalizeAsync: jest.fn(),
   };
-  (openDatabaseAsync as jest.Mock).mockResolvedValue({ prepareAsync: async () => statement });
-  return { connection: await expoSqlite.openConnection('test.db'), statement };
+  const database = { prepareAsync: jest.fn(async () => statement), closeAsync: jest.fn() };
+  (openDatabaseAsync as jest.Mock).mockResolvedValue(database);
+  return { connection: await expoSqlite.openConnection('test.db'), database, statement };
 }
 
 it('binds the parameters and returns raw rows', async () => {
@@ -20,6 +21,24 @@ it('binds the parameters and returns raw rows', async () => {
 
   expect(statement.executeForRawResultAsync).toHaveBeenCalledWith(['a']);
   expect(rows).toEqual([['Plant B', 63]]);
+});
+
+it('prepares a repeated statement once', async () => {
+  const { connection, database } = await openMockedConnection();
+
+  await connection.executeQuery('SELECT ?', [1]);
+  await connection.executeQuery('SELECT ?', [2]);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('has finalised every statement once the connection is closed', async () => {
+  const { connection, statement } = await openMockedConnection();
+  for (let index = 0; index < 40; index += 1) await connection.executeQuery(`SELECT ${index}`, []);
+
+  await connection.close();
+
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(40);
 });
 
 it('finalises a statement that fails', async () => {
