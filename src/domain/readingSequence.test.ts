@@ -43,6 +43,13 @@ describe('findNextReading', () => {
     expect(findNextId({}, 'continuity3')).toBe('insulation1');
   });
 
+  it('stays at the same RCD multiple', () => {
+    const sequence = ([5, 1, 5] as const).map((rcdMultiple, index) =>
+      buildReading({ id: `rcd${index}`, kind: 'rcdTrip', rcdMultiple }),
+    );
+    expect(findNextReading(sequence, 'rcd0')?.id).toBe('rcd2');
+  });
+
   it('ends when the last reading is skipped', () => {
     expect(findNextId({}, 'insulation3')).toBeUndefined();
   });

@@ -27,8 +27,9 @@ export function getSequence(sheet: Sheet, circuitId: string | undefined): Readin
 }
 
 /**
- * Returns the next untested reading of the same kind, else of a later kind. It returns to an
- * earlier gap only after a value was entered, so that skipping readings always ends.
+ * Returns the next untested reading of the same kind and RCD multiple, else of the same kind, else
+ * of a later kind. It returns to an earlier gap only after a value was entered, so that skipping
+ * readings always ends.
  */
 export function findNextReading(sequence: Reading[], readingId: string): Reading | undefined {
   const index = sequence.findIndex((reading) => reading.id === readingId);
@@ -38,7 +39,9 @@ export function findNextReading(sequence: Reading[], readingId: string): Reading
   const later = sequence.slice(index + 1).filter((reading) => !hasValue(reading));
   const earlier = sequence.slice(0, index).filter((reading) => !hasValue(reading));
   const candidates = hasValue(current) ? [...later, ...earlier] : later;
-  return candidates.find((reading) => reading.kind === current.kind) ?? later[0];
+  const sameKind = candidates.filter((reading) => reading.kind === current.kind);
+  const sameMultiple = sameKind.find((reading) => reading.rcdMultiple === current.rcdMultiple);
+  return sameMultiple ?? sameKind[0] ?? later[0];
 }
 
 /** Returns the untested reading at which the fitter stopped. */

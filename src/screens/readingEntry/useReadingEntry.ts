@@ -1,13 +1,16 @@
 import { useMemo, useRef } from 'react';
 
 import { applyKey, type Key } from '../../domain/keypad';
+import type { Reading } from '../../domain/reading';
 import { setReadingValue, type ReadingValue } from '../../domain/readingEdits';
 import { getResult } from '../../domain/readingResult';
 import { findNextReading, getSequence } from '../../domain/readingSequence';
 import { findRow } from '../../domain/rows';
 import { carryTesterSetting } from '../../domain/testerSetting';
+import { joinParts } from '../../domain/text';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { t } from '../../i18n';
+import { formatTestSetting } from '../../i18n/formatReading';
 import { useEditorNavigation } from '../../navigation/routes';
 import { useEditorStore } from '../../providers/EditorProvider';
 import { useServices } from '../../providers/ServicesProvider';
@@ -21,6 +24,13 @@ export interface ReadingEntry {
   setValueAndAdvance: (value: ReadingValue) => void;
   /** Moves to the next untested reading, or closes the screen if there is none. */
   advanceReading: () => void;
+}
+
+function describeTest(reading: Reading): string {
+  return joinParts(
+    [t(`readings.kindInSentence.${reading.kind}`), formatTestSetting(reading)],
+    ', ',
+  );
 }
 
 /** The handlers read the store when called, so they stay the same objects while the user types. */
@@ -50,10 +60,9 @@ export function useReadingEntry(readingId: string, circuitId: string | undefined
       }
       navigation.setParams({ readingId: next.id });
       // The fitter has to turn the tester's dial before the next value.
-      if (next.kind !== current?.kind) {
-        showToast(
-          t('readings.entry.nextKind', { kind: t(`readings.kindInSentence.${next.kind}`) }),
-        );
+      const nextTest = describeTest(findRow(store.getState().sheet.readings, next.id) ?? next);
+      if (current && nextTest !== describeTest(current)) {
+        showToast(t('readings.entry.nextKind', { kind: nextTest }));
       }
     }
 
