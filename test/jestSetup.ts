@@ -25,3 +25,11 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+// React Query's garbage-collection timers would keep Jest running after the last test.
+jest.requireActual('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback: () => void, delayMs: number) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer: number) => clearTimeout(timer),
+  setInterval: (callback: () => void, delayMs: number) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer: number) => clearInterval(timer),
+});

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +15,8 @@ interface ProgressStatusProps {
 /** Inline, because on iOS a closing modal can stop the share sheet or a picker from opening. */
 export function ProgressStatus({ label, fraction }: ProgressStatusProps): ReactNode {
   const styles = useStyles();
+  // A locked screen would suspend the work.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percent = Math.round(fraction * 100);
   return (
     <View

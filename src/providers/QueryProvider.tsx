@@ -12,7 +12,7 @@ function createQueryClient(crashReporter: CrashReporter): QueryClient {
     // The data is local: it needs no network, and a cached copy could only be stale.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },
-      mutations: { networkMode: 'always', gcTime: 1000 },
+      mutations: { networkMode: 'always' },
     },
   });
 }
