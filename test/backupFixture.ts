@@ -38,6 +38,7 @@ export function buildRevision(sheet: Sheet, revision = 1): Handover {
     sha256: createHash('sha256').update(filePath).digest('hex'),
     byteCount: filePath.length,
     pageCount: 1,
+    includesPrices: false,
   };
 }
 
@@ -65,7 +66,9 @@ export async function readState({ database, documents }: Storage) {
   }
   return database.read(async (orm) => ({
     sheets: await loadSheets(orm),
-    handovers: (await orm.select().from(handoverTable)).map(({ sequence, ...row }) => row),
+    handovers: (await orm.select().from(handoverTable)).map(
+      ({ sequence, sortTime, ...row }) => row,
+    ),
     settings: await loadSettings(orm),
     files,
   }));

@@ -1,5 +1,6 @@
 import type { Sheet } from './sheet';
 import { summarizeSheet, type SheetSummary } from './sheetSummary';
+import { normalizeForSearch } from './text';
 import type { Timestamp } from './time';
 
 /** The title prints in large type on the cover. */
@@ -30,7 +31,20 @@ export interface Handover {
   sha256: string;
   byteCount: number;
   pageCount: number;
+  /** Whether the PDF prints a labour rate or a part's cost. Null if its version did not record it. */
+  includesPrices: boolean | null;
 }
+
+export interface SupersededSheet extends IssuedSheet {
+  latestRevision: number;
+}
+
+export interface LogEntry extends Handover {
+  /** Those of `sheets` that have a later revision. */
+  supersededSheets: SupersededSheet[];
+}
+
+export type PackSheet = SheetSummary & Pick<Sheet, 'client'>;
 
 export function createIssuedSheet(sheet: Sheet, revision: number): IssuedSheet {
   const { status, ...summary } = summarizeSheet(sheet);
@@ -48,8 +62,14 @@ export function findCommonSite(sheets: Pick<Sheet, 'site'>[]): string {
   return otherSites.length === 0 ? site : '';
 }
 
+/** Returns each client that `sheets` name once, whatever its case, accents or spacing. */
+export function listClients(sheets: PackSheet[]): string[] {
+  const clients = listDistinctValues(sheets.map((sheet) => sheet.client));
+  return [...new Map(clients.map((client) => [normalizeForSearch(client), client])).values()];
+}
+
 /** Orders sheets by site, board, circuit and date, with "DB-2" before "DB-10". */
-export function sortForPack(sheets: SheetSummary[]): SheetSummary[] {
+export function sortForPack(sheets: PackSheet[]): PackSheet[] {
   const collator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
   const compareText = (first: string, second: string): number =>
     collator.compare(first.trim(), second.trim());

@@ -42,6 +42,12 @@ describe('issuePack', () => {
     expect(await fixture.readSheet(incompleteSheet.id)).toMatchObject({ status: 'exported' });
   });
 
+  it('logs that the pack includes prices if one sheet does', async () => {
+    await fixture.updateSheet(incompleteSheet.id, { labourRate: 90 });
+
+    expect(await exportPack()).toMatchObject({ includesPrices: true });
+  });
+
   it('issues a revision only for the sheet that changed', async () => {
     await exportPack();
     await fixture.updateSheet(incompleteSheet.id, { testerProved: true });

@@ -65,6 +65,7 @@ export function issuePack(job: ExportJob, request: PackRequest): Promise<Handove
       site: findCommonSite(staged.sheets),
       sheets: handovers.flatMap((handover) => handover.sheets),
       contentHash,
+      includesPrices: revisions.some((revision) => revision.includesPrices),
     });
   });
 }

@@ -34,6 +34,22 @@ describe('issueRevision', () => {
     ]);
   });
 
+  it.each([
+    [{ labourRate: 90 }, true, true],
+    [{ parts: [{ id: 'part-1', description: 'Gland', qty: 1, unitCost: 12 }] }, true, true],
+    [{ labourRate: 90 }, false, false],
+    [{ labourRate: 0 }, true, false],
+  ])(
+    'with %j and the cost estimate %s, logs includesPrices %s',
+    async (changes, includesCostEstimate, expected) => {
+      await fixture.updateSheet(sheet.id, changes);
+
+      await exportSheet({ includesCostEstimate });
+
+      expect(await fixture.readLog()).toMatchObject([{ includesPrices: expected }]);
+    },
+  );
+
   it('marks the sheet Exported', async () => {
     const { issuedAt } = await exportSheet();
 

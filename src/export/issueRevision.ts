@@ -7,12 +7,14 @@ import { throwIfCancelled, type ExportJob } from './exportJob';
 import { readHandoverPdf } from './handoverFiles';
 import { runIssueTransaction, stageHandover, type StagedExport } from './issueTransaction';
 import { buildSheetPdf } from './pdf/sheetPdf';
-import { hashReportContent, loadReportContent } from './reportContent';
+import { hashReportContent, hasPrices, loadReportContent } from './reportContent';
 
 export interface StagedRevision {
   sheet: Sheet;
   revision: number;
   handover: Handover;
+  /** Known even if `handover.includesPrices` is null. */
+  includesPrices: boolean;
 }
 
 /**
@@ -31,10 +33,11 @@ export async function stageRevision(
 
   const content = await loadReportContent(job, sheet);
   const contentHash = await hashReportContent(job, content);
+  const includesPrices = hasPrices(content);
   const [latest] = await database.read((orm) => listRevisions(orm, sheetId));
   const latestRevision = latest?.revision ?? 0;
   if (latest?.contentHash === contentHash && (await readHandoverPdf(job.services, latest))) {
-    return { sheet, revision: latestRevision, handover: latest };
+    return { sheet, revision: latestRevision, handover: latest, includesPrices };
   }
 
   const revision = latestRevision + 1;
@@ -46,8 +49,9 @@ export async function stageRevision(
     site: sheet.site.trim(),
     sheets: [createIssuedSheet(sheet, revision)],
     contentHash,
+    includesPrices,
   });
-  return { sheet, revision, handover };
+  return { sheet, revision, handover, includesPrices };
 }
 
 /** Returns the revision that holds the stored sheet's content, and marks the sheet Exported. */

@@ -21,7 +21,7 @@ export interface StagedExport {
 
 type HandoverDetails = Pick<
   Handover,
-  'sheetId' | 'revision' | 'title' | 'site' | 'sheets' | 'contentHash'
+  'sheetId' | 'revision' | 'title' | 'site' | 'sheets' | 'contentHash' | 'includesPrices'
 >;
 
 /** A second export waits, and then finds the revision that the first one issued. */

@@ -52,6 +52,12 @@ export async function loadReportContent(job: ExportJob, sheet: Sheet): Promise<R
   return { sheet, letterhead: await loadLetterhead(job), costCurrency, missingPhotoIds };
 }
 
+/** The labour rate prints even with no hours, so a total of zero can still show a price. */
+export function hasPrices({ sheet, costCurrency }: ReportContent): boolean {
+  if (costCurrency === null) return false;
+  return sheet.labourRate > 0 || sheet.parts.some((part) => part.unitCost > 0);
+}
+
 /** Returns the SHA-256 of the canonical JSON of `value`. */
 export function hashValue({ services }: ExportJob, value: object): Promise<string> {
   return services.cryptography.computeSha256(new TextEncoder().encode(stringify(value)));

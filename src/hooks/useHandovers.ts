@@ -8,8 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Handover } from '../domain/handover';
-import type { SheetSummary } from '../domain/sheetSummary';
+import type { LogEntry, PackSheet } from '../domain/handover';
 import { useStorage } from '../providers/StorageProvider';
 import { useServices } from '../providers/ServicesProvider';
 import { deleteSharedFiles } from '../export/sharedFiles';
@@ -17,29 +16,30 @@ import {
   deletePack,
   listHandovers,
   listPackSheets,
-  listRevisions,
+  listRevisionEntries,
+  type LogCursor,
 } from '../storage/handoverRepository';
 
-export function useHandoverLog(): UseInfiniteQueryResult<Handover[]> {
+export function useHandoverLog(): UseInfiniteQueryResult<LogEntry[]> {
   const { database } = useStorage();
   return useInfiniteQuery({
     queryKey: ['handovers', 'log'],
     queryFn: ({ pageParam }) => database.read((orm) => listHandovers(orm, pageParam)),
-    initialPageParam: null as number | null,
+    initialPageParam: null as LogCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.handovers),
   });
 }
 
-export function useRevisions(sheetId: string): UseQueryResult<Handover[]> {
+export function useRevisions(sheetId: string): UseQueryResult<LogEntry[]> {
   const { database } = useStorage();
   return useQuery({
     queryKey: ['handovers', 'revisions', sheetId],
-    queryFn: () => database.read((orm) => listRevisions(orm, sheetId)),
+    queryFn: () => database.read((orm) => listRevisionEntries(orm, sheetId)),
   });
 }
 
-export function usePackSheets(sheetIds: string[]): UseQueryResult<SheetSummary[]> {
+export function usePackSheets(sheetIds: string[]): UseQueryResult<PackSheet[]> {
   const { database } = useStorage();
   return useQuery({
     queryKey: ['sheets', 'pack', sheetIds],

@@ -1,9 +1,9 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, lt, sql } from 'drizzle-orm';
+import dayjs from 'dayjs';
+import { and, desc, eq, getTableColumns, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
 
-import { sortForPack, type Handover } from '../domain/handover';
+import { sortForPack, type Handover, type LogEntry, type PackSheet } from '../domain/handover';
 import type { Sheet } from '../domain/sheet';
 import { serializeSheetContent } from '../domain/sheetContent';
-import type { SheetSummary } from '../domain/sheetSummary';
 import type { Timestamp } from '../domain/time';
 import type { Orm } from './database';
 import { deleteFiles } from './deletion';
@@ -14,25 +14,54 @@ import type { Storage } from './storage';
 
 const PAGE_SIZE = 20;
 
-const { sequence, ...HANDOVER_COLUMNS } = getTableColumns(handovers);
+const { sequence, sortTime, ...HANDOVER_COLUMNS } = getTableColumns(handovers);
+
+export interface LogCursor {
+  sortTime: number;
+  sequence: number;
+}
 
 export interface HandoverPage {
-  handovers: Handover[];
+  handovers: LogEntry[];
   /** Null on the last page. */
-  nextCursor: number | null;
+  nextCursor: LogCursor | null;
+}
+
+/** One JSON parameter holds any number of `ids`. */
+function selectIds(ids: string[]): SQL {
+  return sql`(select value from json_each(${JSON.stringify(ids)}))`;
+}
+
+async function addSupersededSheets(orm: Orm, entries: Handover[]): Promise<LogEntry[]> {
+  const sheetIds = entries.flatMap((entry) => entry.sheets.map((sheet) => sheet.id));
+  const rows = await orm
+    .select({ sheetId: handovers.sheetId, revision: max(handovers.revision) })
+    .from(handovers)
+    .where(inArray(handovers.sheetId, selectIds(sheetIds)))
+    .groupBy(handovers.sheetId);
+  const latestRevisions = new Map(rows.map((row) => [row.sheetId, row.revision]));
+  return entries.map((entry) => ({
+    ...entry,
+    supersededSheets: entry.sheets
+      .map((sheet) => ({ ...sheet, latestRevision: latestRevisions.get(sheet.id) ?? 0 }))
+      .filter((sheet) => sheet.latestRevision > sheet.revision),
+  }));
 }
 
 /** Returns one page of the log, the latest entry first. */
-export async function listHandovers(orm: Orm, cursor: number | null): Promise<HandoverPage> {
+export async function listHandovers(orm: Orm, cursor: LogCursor | null): Promise<HandoverPage> {
+  const isAfterCursor =
+    cursor && sql`(${sortTime}, ${sequence}) < (${cursor.sortTime}, ${cursor.sequence})`;
   const rows = await orm
-    .select({ handover: HANDOVER_COLUMNS, sequence })
+    .select({ handover: HANDOVER_COLUMNS, cursor: { sortTime, sequence } })
     .from(handovers)
-    .where(cursor === null ? undefined : lt(sequence, cursor))
-    .orderBy(desc(sequence))
+    .where(isAfterCursor ?? undefined)
+    .orderBy(desc(sortTime), desc(sequence))
     .limit(PAGE_SIZE);
+  const entries = rows.map((row) => row.handover);
   return {
-    handovers: rows.map((row) => row.handover),
-    nextCursor: rows[PAGE_SIZE - 1]?.sequence ?? null,
+    handovers: await addSupersededSheets(orm, entries),
+    nextCursor: rows[PAGE_SIZE - 1]?.cursor ?? null,
   };
 }
 
@@ -45,6 +74,10 @@ export function listRevisions(orm: Orm, sheetId: string): Promise<Handover[]> {
     .orderBy(desc(handovers.revision));
 }
 
+export async function listRevisionEntries(orm: Orm, sheetId: string): Promise<LogEntry[]> {
+  return addSupersededSheets(orm, await listRevisions(orm, sheetId));
+}
+
 export async function findPack(orm: Orm, contentHash: string): Promise<Handover | undefined> {
   const [pack] = await orm
     .select(HANDOVER_COLUMNS)
@@ -55,10 +88,10 @@ export async function findPack(orm: Orm, contentHash: string): Promise<Handover 
   return pack;
 }
 
-/** Returns those of `sheetIds` that exist, in page order. One JSON parameter holds any number. */
-export async function listPackSheets(orm: Orm, sheetIds: string[]): Promise<SheetSummary[]> {
-  const selectedIds = sql`(select value from json_each(${JSON.stringify(sheetIds)}))`;
-  return sortForPack(await orm.select().from(sheets).where(inArray(sheets.id, selectedIds)));
+/** Returns those of `sheetIds` that exist, in page order. */
+export async function listPackSheets(orm: Orm, sheetIds: string[]): Promise<PackSheet[]> {
+  const isSelected = inArray(sheets.id, selectIds(sheetIds));
+  return sortForPack(await orm.select().from(sheets).where(isSelected));
 }
 
 /**
@@ -81,7 +114,11 @@ export async function recordExport(
       .set({ status: 'exported', lastExportedAt })
       .where(eq(sheets.id, printed.id));
   }
-  for (const entry of entries) await orm.insert(handovers).values(entry);
+  const previousSortTime = sql`(select coalesce(max(${sortTime}), 0) from ${handovers})`;
+  for (const entry of entries) {
+    const entrySortTime = sql`max(${dayjs(entry.issuedAt).unix()}, ${previousSortTime})`;
+    await orm.insert(handovers).values({ ...entry, sortTime: entrySortTime });
+  }
 }
 
 /** Deletes a pack's row and then its file. A revision is deleted only with its sheet. */

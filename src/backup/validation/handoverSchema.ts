@@ -44,4 +44,6 @@ export const handoverRowSchema: z.ZodType<HandoverRow> = z.object({
   sha256: z.string(),
   byteCount: countSchema,
   pageCount: countSchema,
+  includesPrices: z.boolean().nullable(),
+  sortTime: z.int(),
 });

@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { IssuedSheet } from '../../domain/handover';
 import { sheets } from './sheets';
@@ -6,7 +6,7 @@ import { sheets } from './sheets';
 export const handovers = sqliteTable(
   'handovers',
   {
-    /** Orders the log, because the clock can be set back. */
+    /** Rises with every entry that this phone issues or restores. */
     sequence: integer().primaryKey(),
     id: text().notNull().unique(),
     sheetId: text().references(() => sheets.id, { onDelete: 'cascade' }),
@@ -20,6 +20,15 @@ export const handovers = sqliteTable(
     sha256: text().notNull(),
     byteCount: integer().notNull(),
     pageCount: integer().notNull(),
+    includesPrices: integer({ mode: 'boolean' }),
+    /**
+     * Orders the log, before `sequence`. It is `issuedAt` in Unix seconds, raised to that of the
+     * previous entry if the clock was set back. A restored entry keeps its value.
+     */
+    sortTime: integer().notNull().default(0),
   },
-  (table) => [uniqueIndex('handovers_revision').on(table.sheetId, table.revision)],
+  (table) => [
+    uniqueIndex('handovers_revision').on(table.sheetId, table.revision),
+    index('handovers_order').on(table.sortTime),
+  ],
 );
