@@ -1,4 +1,4 @@
-import { UPLOAD_KEY_SECRET, type SecretStore } from '../services/secretStore/secretStore';
+import { SERVER_CONNECTION_SECRET, type SecretStore } from '../services/secretStore/secretStore';
 
 export interface ServerConnection {
   /** An origin: "https://handover.example.com". */
@@ -14,17 +14,17 @@ export function saveServerConnection(
   secretStore: SecretStore,
   { serverUrl, uploadKey }: ServerConnection,
 ): Promise<void> {
-  return secretStore.setSecret(UPLOAD_KEY_SECRET, serverUrl + SEPARATOR + uploadKey);
+  return secretStore.setSecret(SERVER_CONNECTION_SECRET, serverUrl + SEPARATOR + uploadKey);
 }
 
 export async function loadServerConnection(
   secretStore: SecretStore,
 ): Promise<ServerConnection | null> {
-  const secret = await secretStore.getSecret(UPLOAD_KEY_SECRET);
+  const secret = await secretStore.getSecret(SERVER_CONNECTION_SECRET);
   const [serverUrl, uploadKey] = secret?.split(SEPARATOR) ?? [];
   return serverUrl && uploadKey ? { serverUrl, uploadKey } : null;
 }
 
 export function deleteServerConnection(secretStore: SecretStore): Promise<void> {
-  return secretStore.deleteSecret(UPLOAD_KEY_SECRET);
+  return secretStore.deleteSecret(SERVER_CONNECTION_SECRET);
 }

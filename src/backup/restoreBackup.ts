@@ -1,7 +1,7 @@
 import type { Link } from '../domain/link';
 import { createTimestamp } from '../domain/time';
 import { throwIfCancelled } from '../export/exportJob';
-import { UPLOAD_KEY_SECRET } from '../services/secretStore/secretStore';
+import { SERVER_CONNECTION_SECRET } from '../services/secretStore/secretStore';
 import { deleteFiles, listReferencedPaths } from '../storage/deletion';
 import { insertLink } from '../storage/linkRepository';
 import { handovers } from '../storage/schema/handovers';
@@ -51,7 +51,8 @@ async function restoreSettings(
 ): Promise<void> {
   const saved = await loadSettings(context.orm);
   // The phone's upload key must never be sent to a server that a backup names.
-  const hasUploadKey = (await context.services.secretStore.getSecret(UPLOAD_KEY_SECRET)) !== null;
+  const hasUploadKey =
+    (await context.services.secretStore.getSecret(SERVER_CONNECTION_SECRET)) !== null;
   const serverUrl = hasUploadKey ? saved.serverUrl : (saved.serverUrl ?? restored.serverUrl);
   await saveSettings(context.orm, saved, { ...saved, ...restored, serverUrl });
 

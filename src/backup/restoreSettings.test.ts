@@ -1,7 +1,7 @@
 import { createBackupOf, createPhone } from '../../test/backupFixture';
 import { NOW } from '../../test/builders';
 import { DEFAULT_SETTINGS } from '../domain/settings';
-import { UPLOAD_KEY_SECRET } from '../services/secretStore/secretStore';
+import { SERVER_CONNECTION_SECRET } from '../services/secretStore/secretStore';
 
 const COMPANY = { name: 'Volt Co', contactLine: '', licenceNo: 'EL-1', logoPath: 'logos/a.png' };
 const SETTINGS = {
@@ -43,7 +43,7 @@ it.each(['https://phone.example', null])(
   'keeps serverUrl %s on a phone with an upload key',
   async (serverUrl) => {
     const phone = await createPhone({ settings: { serverUrl } });
-    await phone.services.secretStore.setSecret(UPLOAD_KEY_SECRET, 'secret-key');
+    await phone.services.secretStore.setSecret(SERVER_CONNECTION_SECRET, 'secret-key');
 
     expect((await restoreSettings(phone)).settings.serverUrl).toBe(serverUrl);
   },

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { buildPack, buildRevision, createBackupOf, createPhone } from '../../test/backupFixture';
 import { buildPhoto, buildSheet } from '../../test/builders';
 import { deleteSharedFiles } from '../export/sharedFiles';
-import { UPLOAD_KEY_SECRET } from '../services/secretStore/secretStore';
+import { SERVER_CONNECTION_SECRET } from '../services/secretStore/secretStore';
 import { deleteSheet } from '../storage/deletion';
 import { writeFullBackup } from './writeBackup';
 
@@ -24,7 +24,7 @@ it('holds no upload key, pending photo or deleted sheet', async () => {
   const deleted = buildSheet({ site: 'Deleted site' });
   const settings = { pendingPhoto: { sheetId: 'pending-sheet', defectId: null } };
   const phone = await createPhone({ sheets: [SHEET, deleted], settings });
-  await phone.services.secretStore.setSecret(UPLOAD_KEY_SECRET, 'secret-key');
+  await phone.services.secretStore.setSecret(SERVER_CONNECTION_SECRET, 'secret-key');
   await deleteSheet(phone.storage, deleted.id);
 
   const texts = ['Plant B', 'secret-key', 'pending-sheet', 'Deleted site'];

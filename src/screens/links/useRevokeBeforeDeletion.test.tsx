@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createLinkFixture } from '../../../test/linkFixture';
 import { fillField, pressButton } from '../../../test/renderApp';
 import { readLinksAfterRelaunch, renderLinks } from '../../../test/renderLinks';
-import { UPLOAD_KEY_SECRET } from '../../services/secretStore/secretStore';
+import { SERVER_CONNECTION_SECRET } from '../../services/secretStore/secretStore';
 
 const SHEET_STEPS = ['Actions for DB-03', 'Delete'];
 const ALL_DATA_STEPS = ['Settings', 'Delete all data'];
@@ -83,5 +83,5 @@ it('deletes the upload key with all data', async () => {
   await confirmAllDataDeletion();
 
   await screen.findByText('I understand');
-  expect(await fixture.services.secretStore.getSecret(UPLOAD_KEY_SECRET)).toBeNull();
+  expect(await fixture.services.secretStore.getSecret(SERVER_CONNECTION_SECRET)).toBeNull();
 });

@@ -1,5 +1,5 @@
-/** The key under which the handover server's upload key is stored. */
-export const UPLOAD_KEY_SECRET = 'uploadKey';
+/** The key of the secret that holds the handover server's address and upload key. */
+export const SERVER_CONNECTION_SECRET = 'uploadKey';
 
 /** The system keychain. */
 export interface SecretStore {
