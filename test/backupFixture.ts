@@ -1,17 +1,19 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { inspectBackup } from '../src/backup/inspectBackup';
-import { loadSheets } from '../src/backup/loadSheets';
 import { restoreBackup } from '../src/backup/restoreBackup';
 import { writeFullBackup, writeSheetFile } from '../src/backup/writeBackup';
 import { createIssuedSheet, type Handover } from '../src/domain/handover';
+import type { Link } from '../src/domain/link';
 import { DEFAULT_SETTINGS, type Settings } from '../src/domain/settings';
 import type { Sheet } from '../src/domain/sheet';
 import type { Services } from '../src/services/services';
 import { listReferencedPaths } from '../src/storage/deletion';
 import { handovers as handoverTable } from '../src/storage/schema/handovers';
+import { links as linkTable } from '../src/storage/schema/links';
+import { restoredCopies } from '../src/storage/schema/restoredCopies';
 import { loadSettings, saveSettings } from '../src/storage/settingsRepository';
-import { saveSheet } from '../src/storage/sheetRepository';
+import { loadSheets, saveSheet } from '../src/storage/sheetRepository';
 import { listDocumentFiles, openStorage, type Storage } from '../src/storage/storage';
 import { NOW } from './builders';
 import { createTestServices, type TestServices } from './services/createTestServices';
@@ -19,6 +21,7 @@ import { createTestServices, type TestServices } from './services/createTestServ
 export interface Records {
   sheets?: Sheet[];
   handovers?: Handover[];
+  links?: Link[];
   settings?: Partial<Settings>;
 }
 
@@ -46,11 +49,29 @@ export function buildPack(sheet: Sheet): Handover {
   return { ...buildRevision(sheet), sheetId: null, revision: null, title: 'Stage 1 pack' };
 }
 
+export function buildLink(handover: Handover, overrides: Partial<Link> = {}): Link {
+  return {
+    id: randomUUID(),
+    handoverId: handover.id,
+    serverUrl: 'https://handover.example',
+    url: 'https://handover.example/h/recipient-token',
+    managementToken: 'management-token',
+    status: 'awaiting',
+    acknowledgement: null,
+    createdAt: '2027-01-08T00:00:00.000Z',
+    checkedAt: '2027-01-08T00:00:00.000Z',
+    expiresAt: '2027-02-07T00:00:00.000Z',
+    revokedAt: null,
+    ...overrides,
+  };
+}
+
 /** Stores `records`. Each file that they refer to holds its own path as text. */
 export async function storeRecords(storage: Storage, records: Records) {
   await storage.database.write(async (orm) => {
     for (const sheet of records.sheets ?? []) await saveSheet(orm, null, sheet);
     for (const row of records.handovers ?? []) await orm.insert(handoverTable).values(row);
+    for (const link of records.links ?? []) await orm.insert(linkTable).values(link);
     await saveSettings(orm, DEFAULT_SETTINGS, { ...DEFAULT_SETTINGS, ...records.settings });
   });
   for (const path of await storage.database.read(listReferencedPaths)) {
@@ -69,6 +90,8 @@ export async function readState({ database, documents }: Storage) {
     handovers: (await orm.select().from(handoverTable)).map(
       ({ sequence, sortTime, ...row }) => row,
     ),
+    links: await orm.select().from(linkTable),
+    copyOrigins: await orm.select().from(restoredCopies),
     settings: await loadSettings(orm),
     files,
   }));

@@ -14,7 +14,7 @@ import { BREAKER_CURVES, STANDARDS } from '../domain/earthLoopLimit';
 import { QA_ANSWERS, RECOMMENDATIONS } from '../domain/qa';
 import { RCD_MULTIPLES, RCD_TYPES } from '../domain/rcdLimit';
 import { PASS_FAIL, READING_KINDS } from '../domain/reading';
-import { EQUIPMENT_TYPES } from '../domain/sheet';
+import { EQUIPMENT_TYPES, type Sheet } from '../domain/sheet';
 
 const anyText = fc.oneof(
   fc.string({ unit: 'grapheme' }),
@@ -79,20 +79,40 @@ const anySheet = fc
   })
   .map((fields) => applyEdits(buildSheet(), (sheet) => ({ ...sheet, ...fields })));
 
-it('restores any sheets with their files, and adds nothing the second time', async () => {
+const anySheets = fc.array(anySheet, { maxLength: 4 });
+const RUN_OPTIONS = { seed: 6, numRuns: 40 };
+
+async function restoreToNewPhone(sheets: Sheet[]) {
+  const handovers = sheets.flatMap((sheet) => [buildRevision(sheet), buildPack(sheet)]);
+  const source = await createPhone({ sheets, handovers });
+  const backup = await source.createBackup();
+  const phone = await createPhone();
+  await phone.restoreBytes(backup);
+  return { source, handovers, backup, phone };
+}
+
+it('restores any sheets with their files', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(anySheet, { maxLength: 4 }), async (sheets) => {
-      const handovers = sheets.flatMap((sheet) => [buildRevision(sheet), buildPack(sheet)]);
-      const source = await createPhone({ sheets, handovers });
-      const backup = await source.createBackup();
-      const phone = await createPhone();
+    fc.asyncProperty(anySheets, async (sheets) => {
+      const { source, handovers, phone } = await restoreToNewPhone(sheets);
 
-      await phone.restoreBytes(backup);
-      await phone.restoreBytes(backup);
-
-      const { settings, ...records } = await phone.readState();
+      const { settings, links, copyOrigins, ...records } = await phone.readState();
       expect(records).toEqual({ sheets, handovers, files: (await source.readState()).files });
     }),
-    { seed: 6, numRuns: 40 },
+    RUN_OPTIONS,
+  );
+});
+
+it('changes nothing when any sheets are restored a second time', async () => {
+  await fc.assert(
+    fc.asyncProperty(anySheets, async (sheets) => {
+      const { backup, phone } = await restoreToNewPhone(sheets);
+      const before = await phone.readState();
+
+      await phone.restoreBytes(backup);
+
+      expect(await phone.readState()).toEqual(before);
+    }),
+    RUN_OPTIONS,
   );
 });

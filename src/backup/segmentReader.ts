@@ -10,13 +10,14 @@ import { links } from '../storage/schema/links';
 import { restoredCopies } from '../storage/schema/restoredCopies';
 import { settings } from '../storage/schema/settings';
 import { loadSettings } from '../storage/settingsRepository';
+import { loadSheets } from '../storage/sheetRepository';
 import { collectBytes, type Archive, type ArchiveEntry } from './archive/archiveReader';
 import { BackupError } from './backupJob';
-import { loadSheets } from './loadSheets';
 import { handoverRowSchema, type HandoverRow } from './validation/handoverSchema';
 import { linkSchema } from './validation/linkSchema';
 import { portableSettingsSchema, type PortableSettings } from './validation/settingsSchema';
 import { parseSheet } from './validation/sheetSchema';
+import { timestampSchema } from './validation/valueSchemas';
 
 export type CopyOrigin = typeof restoredCopies.$inferSelect;
 
@@ -24,6 +25,8 @@ const copyOriginSchema = z.object({
   sheetId: z.string(),
   sourceSheetId: z.string(),
   sourceContentHash: z.string(),
+  sourceNumber: z.string(),
+  sourceUpdatedAt: timestampSchema,
 });
 
 /** The validated records of one segment. */

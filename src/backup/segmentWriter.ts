@@ -1,6 +1,7 @@
 import { getTableColumns, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { splitByWeight } from '../domain/batches';
 import type { Sqlite } from '../services/sqlite/sqlite';
 import { openDatabase, type Orm } from '../storage/database';
 import { listReferencedPaths } from '../storage/deletion';
@@ -33,7 +34,7 @@ async function copyRows(
   const rows = await source.select().from(table).where(condition);
   const columnCount = Object.keys(getTableColumns(table)).length;
   const batchSize = Math.floor(PARAMETERS_PER_STATEMENT / columnCount);
-  while (rows.length > 0) await target.insert(table).values(rows.splice(0, batchSize));
+  for (const batch of splitByWeight(rows, batchSize)) await target.insert(table).values(batch);
 }
 
 /** Copies sheets with their revisions, and nothing that refers to another sheet. */

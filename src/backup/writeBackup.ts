@@ -1,3 +1,4 @@
+import { splitByWeight } from '../domain/batches';
 import { createTimestamp, getCalendarDate, getClockTime } from '../domain/time';
 import { throwIfCancelled } from '../export/exportJob';
 import { createFileName } from '../export/sharedFiles';
@@ -81,10 +82,7 @@ async function listSheetBatches(
   isIncluded: (sheetId: string) => boolean = () => true,
 ): Promise<string[][]> {
   const allIds = await database.read((orm) => listSheetIds(orm, { search: '', status: 'all' }));
-  const sheetIds = allIds.filter(isIncluded).reverse();
-  const batches: string[][] = [];
-  while (sheetIds.length > 0) batches.push(sheetIds.splice(0, SHEETS_PER_SEGMENT));
-  return batches;
+  return splitByWeight(allIds.filter(isIncluded).reverse(), SHEETS_PER_SEGMENT);
 }
 
 /** Writes every sheet, pack, file and portable setting to one file in the cache. */

@@ -17,13 +17,13 @@ export interface ExportJob {
   onProgress: (progress: ExportProgress) => void;
 }
 
-export class ExportCancelledError extends Error {
-  override name = 'ExportCancelledError';
+export class JobCancelledError extends Error {
+  override name = 'JobCancelledError';
 }
 
 /** React Native's AbortSignal has no `throwIfAborted`. */
 export function throwIfCancelled(signal: AbortSignal): void {
-  if (signal.aborted) throw new ExportCancelledError();
+  if (signal.aborted) throw new JobCancelledError();
 }
 
 /** Settles as `operation` does, or rejects as soon as `signal` aborts. */
@@ -32,7 +32,7 @@ export function raceCancellation<Result>(
   signal: AbortSignal,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const handleAbort = (): void => reject(new ExportCancelledError());
+    const handleAbort = (): void => reject(new JobCancelledError());
     signal.addEventListener('abort', handleAbort);
     void operation
       .then(resolve, reject)

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import type { Handover } from '../domain/handover';
-import { ExportCancelledError, type ExportJob, type ExportProgress } from '../export/exportJob';
+import { JobCancelledError, type ExportJob, type ExportProgress } from '../export/exportJob';
 import { t } from '../i18n';
 import { useServices } from '../providers/ServicesProvider';
 import { useSettingsStore } from '../providers/SettingsProvider';
@@ -44,7 +44,7 @@ export function useIssueHandover(
           onProgress: setProgress,
         });
       } catch (cause) {
-        if (cause instanceof ExportCancelledError) return null;
+        if (cause instanceof JobCancelledError) return null;
         throw cause;
       }
     },

@@ -1,8 +1,9 @@
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
+import { splitByWeight } from '../domain/batches';
 import type { Row } from '../domain/rows';
-import type { SheetCollections } from '../domain/sheet';
+import type { Sheet, SheetCollections, SheetFields } from '../domain/sheet';
 import type { Orm } from './database';
 import * as tables from './schema/sheetCollections';
 
@@ -18,38 +19,23 @@ const COLLECTION_NAMES = Object.keys(TABLES) as CollectionName[];
 /** Keeps a statement well below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_STATEMENT = 250;
 
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
-    items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
-  );
-}
-
-async function loadCollection<Name extends CollectionName>(
-  orm: Orm,
-  name: Name,
-  id: string,
-): Promise<SheetCollections[Name]> {
-  const table: CollectionTable = TABLES[name];
-  const { sheetId, position, ...columns } = getTableColumns(table);
-  const rows: Row[] = await orm
-    .select(columns)
-    .from(table)
-    .where(eq(sheetId, id))
-    .orderBy(position);
-  return rows as SheetCollections[Name];
-}
-
-export async function loadCollections(orm: Orm, sheetId: string): Promise<SheetCollections> {
-  return {
-    circuits: await loadCollection(orm, 'circuits', sheetId),
-    readings: await loadCollection(orm, 'readings', sheetId),
-    defects: await loadCollection(orm, 'defects', sheetId),
-    photos: await loadCollection(orm, 'photos', sheetId),
-    parts: await loadCollection(orm, 'parts', sheetId),
-    qaItems: await loadCollection(orm, 'qaItems', sheetId),
-    instruments: await loadCollection(orm, 'instruments', sheetId),
-    signatures: await loadCollection(orm, 'signatures', sheetId),
-  };
+/** Returns each of `sheets` with its collections. It reads each table once for all of them. */
+export async function loadCollections(orm: Orm, sheets: SheetFields[]): Promise<Sheet[]> {
+  const sheetIds = sheets.map((sheet) => sheet.id);
+  let loaded = sheets;
+  for (const name of COLLECTION_NAMES) {
+    const table: CollectionTable = TABLES[name];
+    const { sheetId, position, ...columns } = getTableColumns(table);
+    const results = await orm
+      .select({ sheetId, row: columns })
+      .from(table)
+      .where(inArray(sheetId, sheetIds))
+      .orderBy(position);
+    const rowsBySheetId = new Map<string, Row[]>(sheetIds.map((id) => [id, []]));
+    for (const result of results) rowsBySheetId.get(result.sheetId)?.push(result.row);
+    loaded = loaded.map((sheet) => ({ ...sheet, [name]: rowsBySheetId.get(sheet.id) }));
+  }
+  return loaded as Sheet[];
 }
 
 /** Returns the SET clause of an upsert that overwrites every column outside the primary key. */
@@ -77,14 +63,14 @@ export async function saveCollections(
 
     const currentIds = new Set(rows.map((row) => row.id));
     const removedIds = savedRows.map((row) => row.id).filter((id) => !currentIds.has(id));
-    for (const ids of splitIntoBatches(removedIds)) {
+    for (const ids of splitByWeight(removedIds, ROWS_PER_STATEMENT)) {
       await orm.delete(table).where(and(eq(table.sheetId, sheet.id), inArray(table.id, ids)));
     }
 
     const changedRows = rows.flatMap((row, position) =>
       row === savedRows[position] ? [] : [{ ...row, sheetId: sheet.id, position }],
     );
-    for (const batch of splitIntoBatches(changedRows)) {
+    for (const batch of splitByWeight(changedRows, ROWS_PER_STATEMENT)) {
       await orm
         .insert(table)
         .values(batch as CollectionTable['$inferInsert'][])

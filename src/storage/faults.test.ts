@@ -1,4 +1,5 @@
 import {
+  buildLink,
   buildPack,
   buildRevision,
   createBackupJob,
@@ -14,6 +15,7 @@ import {
   SHEET_CONTEXT,
 } from '../../test/builders';
 import { injectFault, sweepFaults, type Fault } from '../../test/faultInjection';
+import { ACKNOWLEDGEMENT } from '../../test/linkFixture';
 import { createTestServices } from '../../test/services/createTestServices';
 import { TEST_JPEG } from '../../test/services/testImages';
 import { inspectBackup } from '../backup/inspectBackup';
@@ -31,7 +33,13 @@ type Operation = (services: Services, storage: Storage) => Promise<void>;
 
 const SHEET = buildCompleteSheet({ photos: [buildPhoto(), buildPhoto()] });
 const PACK = buildPack(SHEET);
-const RECORDS = { sheets: [SHEET], handovers: [buildRevision(SHEET), PACK] };
+const REVISION = buildRevision(SHEET);
+const PACK_LINK = buildLink(PACK);
+const RECORDS = {
+  sheets: [SHEET],
+  handovers: [REVISION, PACK],
+  links: [buildLink(REVISION), PACK_LINK],
+};
 const EDITED = { ...SHEET, site: 'Plant C', readings: [buildReading()], defects: [buildDefect()] };
 let backupBytes: Uint8Array;
 
@@ -63,9 +71,14 @@ beforeAll(async () => {
   // A fixed clock and sequential ids give every run of an operation the same result.
   jest.useFakeTimers({ doNotFake: ['setTimeout', 'setImmediate', 'nextTick'] });
   const other = buildCompleteSheet({ board: 'DB-04', photos: [buildPhoto()] });
+  const revision = buildRevision(EDITED);
   backupBytes = await createBackupOf({
     sheets: [EDITED, other],
-    handovers: [buildRevision(EDITED), buildPack(other)],
+    handovers: [revision, buildPack(other), PACK],
+    links: [
+      buildLink(revision),
+      { ...PACK_LINK, status: 'changesRequested', acknowledgement: ACKNOWLEDGEMENT },
+    ],
     settings: {
       company: { name: 'Volt Co', contactLine: '', licenceNo: '', logoPath: 'logos/a.png' },
     },

@@ -28,6 +28,20 @@ it('opens a version 1 database with all its data', async () => {
   expect(await readState(storage)).toMatchObject(VERSION_1_STATE);
 });
 
+it('gives a copy from schema version 2 the number of its source', async () => {
+  const services = await createVersion1Services();
+  const connection = await services.sqlite.openConnection(DATABASE_FILE_NAME);
+  await connection.executeScript(`${MIGRATIONS[1]}
+    INSERT INTO restored_copies VALUES ('sheet-1', 'sheet-1', 'hash');
+    PRAGMA user_version = 2`);
+
+  const { copyOrigins } = await readState(await openStorage(services));
+
+  expect(copyOrigins).toMatchObject([
+    { sourceNumber: 'TS-270108-K4Q9', sourceUpdatedAt: '2027-01-08T09:30:00.000+10:00' },
+  ]);
+});
+
 it('refuses a newer database and leaves its version', async () => {
   const services = await createVersion1Services();
   const connection = await services.sqlite.openConnection(DATABASE_FILE_NAME);

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import type { Sheet } from '../domain/sheet';
 import { buildSearchText, summarizeSheet } from '../domain/sheetSummary';
@@ -9,9 +9,19 @@ import { sheets } from './schema/sheets';
 const { circuitCount, resultCounts, isIncomplete, searchText, changeSequence, ...FIELD_COLUMNS } =
   getTableColumns(sheets);
 
+/** Returns those of `sheetIds` that exist, or every sheet, the least recently changed first. */
+export async function loadSheets(orm: Orm, sheetIds?: string[]): Promise<Sheet[]> {
+  const rows = await orm
+    .select(FIELD_COLUMNS)
+    .from(sheets)
+    .where(sheetIds && inArray(sheets.id, sheetIds))
+    .orderBy(changeSequence);
+  return loadCollections(orm, rows);
+}
+
 export async function findSheet(orm: Orm, sheetId: string): Promise<Sheet | null> {
-  const [fields] = await orm.select(FIELD_COLUMNS).from(sheets).where(eq(sheets.id, sheetId));
-  return fields ? { ...fields, ...(await loadCollections(orm, sheetId)) } : null;
+  const [sheet] = await loadSheets(orm, [sheetId]);
+  return sheet ?? null;
 }
 
 export async function loadSheet(orm: Orm, sheetId: string): Promise<Sheet> {

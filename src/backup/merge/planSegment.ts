@@ -8,8 +8,7 @@ import { getCalendarDate } from '../../domain/time';
 import { listRevisions } from '../../storage/handoverRepository';
 import { handovers } from '../../storage/schema/handovers';
 import { links } from '../../storage/schema/links';
-import { loadSheet } from '../../storage/sheetRepository';
-import { loadSheets } from '../loadSheets';
+import { loadSheet, loadSheets } from '../../storage/sheetRepository';
 import type { Segment } from '../segmentReader';
 import type { HandoverRow } from '../validation/handoverSchema';
 import { createEmptyPlan, planMissingFile, planNewFile } from './mergePlan';
@@ -98,7 +97,13 @@ async function planSheet(
   const id = cryptography.createId();
   const number = createSheetNumber(id, getCalendarDate(sheet.createdAt));
   plan.copyCount += 1;
-  plan.copyOrigins.push({ sheetId: id, sourceSheetId: sheet.id, sourceContentHash: contentHash });
+  plan.copyOrigins.push({
+    sheetId: id,
+    sourceSheetId: sheet.id,
+    sourceContentHash: contentHash,
+    sourceNumber: sheet.number,
+    sourceUpdatedAt: sheet.updatedAt,
+  });
   return planNewSheet(context, plan, { ...sheet, id, number });
 }
 

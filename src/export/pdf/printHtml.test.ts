@@ -1,5 +1,5 @@
 import { createExportFixture } from '../../../test/exportFixture';
-import { ExportCancelledError } from '../exportJob';
+import { JobCancelledError } from '../exportJob';
 import { html } from '../html';
 import { A4_PORTRAIT } from './pageSetup';
 import { printHtml } from './printHtml';
@@ -32,7 +32,7 @@ describe('printHtml', () => {
 
     controller.abort();
 
-    expect(await outcome).toBeInstanceOf(ExportCancelledError);
+    expect(await outcome).toBeInstanceOf(JobCancelledError);
   });
 
   it('starts a render only after the previous one has ended', async () => {

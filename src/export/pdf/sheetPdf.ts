@@ -2,7 +2,7 @@ import { isIncomplete } from '../../domain/readiness';
 import { joinParts } from '../../domain/text';
 import { t } from '../../i18n';
 import { formatSheetTitle } from '../../i18n/formatSheet';
-import { splitByWeight } from '../batches';
+import { splitByWeight } from '../../domain/batches';
 import type { ExportJob } from '../exportJob';
 import { html, type Html } from '../html';
 import { renderPhotos } from '../templates/photoSection';

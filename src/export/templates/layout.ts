@@ -2,7 +2,7 @@ import { isBlank } from '../../domain/text';
 import { getUtcOffset, type Timestamp } from '../../domain/time';
 import { t } from '../../i18n';
 import { formatTimestamp } from '../../i18n/formatValues';
-import { splitByWeight } from '../batches';
+import { splitByWeight } from '../../domain/batches';
 import { html, type Html, type HtmlValue } from '../html';
 import type { Letterhead } from '../reportContent';
 

@@ -1,6 +1,6 @@
 import type { Photo } from '../../domain/photo';
 import { t } from '../../i18n';
-import { splitByWeight } from '../batches';
+import { splitByWeight } from '../../domain/batches';
 import { html, type Html } from '../html';
 import { formatZonedTimestamp } from '../reportText';
 import { renderSection } from './layout';

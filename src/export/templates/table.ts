@@ -1,6 +1,6 @@
 import { joinParts } from '../../domain/text';
 import { t } from '../../i18n';
-import { splitByWeight } from '../batches';
+import { splitByWeight } from '../../domain/batches';
 import { html, type Html, type HtmlValue } from '../html';
 
 export type Column = [heading: string, widthPercent: number, alignment?: 'right'];

@@ -84,20 +84,26 @@ describe('Restore', () => {
     expect(screen.getByLabelText('Photos: 2')).toBeOnTheScreen();
   });
 
-  it('adds the sheets to Records and leaves the settings', async () => {
-    const services = await openBackupScreen();
-    await pickBackup(services, {
-      sheets: [buildSheet({ board: 'MSB-1' })],
-      settings: { currency: '£' },
-    });
+  it('adds the sheets to Records', async () => {
+    await pickBackup(await openBackupScreen(), { sheets: [buildSheet({ board: 'MSB-1' })] });
+
+    await pressButton('Add to this phone');
+    await pressButton('Done');
+
+    await pressButton('Back');
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: /^MSB-1/ })).toBeOnTheScreen();
+  });
+
+  it('leaves the settings unless asked', async () => {
+    const records = { sheets: [buildSheet()], settings: { currency: '£' } };
+    await pickBackup(await openBackupScreen(), records);
 
     await pressButton('Add to this phone');
     await pressButton('Done');
 
     await pressButton('Back');
     expect(screen.getByDisplayValue('$')).toBeOnTheScreen();
-    await pressButton('Back');
-    expect(await screen.findByRole('button', { name: /^MSB-1/ })).toBeOnTheScreen();
   });
 
   it('restores the settings when asked', async () => {

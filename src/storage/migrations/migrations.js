@@ -5,6 +5,7 @@ import m0000 from './0000_create_tables.sql';
 import m0001 from './0001_add_restored_copies.sql';
 import m0002 from './0002_add_links.sql';
 import m0003 from './0003_add_handover_prices_and_order.sql';
+import m0004 from './0004_add_copy_source_details.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_add_handover_prices_and_order.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   
