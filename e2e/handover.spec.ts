@@ -24,7 +24,7 @@ test('an edit after a signed export gives an unsigned revision 2 and keeps revis
   await editor.tapButton('Edit as Draft');
   await exportPage.openFromEditor();
   const second = await exportPage.createPdf();
-  const firstAgain = await exportPage.shareAgain(/Revision 1/);
+  const firstAgain = await exportPage.shareAgain(/Revision 1/, { isSuperseded: true });
 
   expect(first.pageTexts.join()).toContain('Witness Dana Whitlock');
   expect(second.pageTexts[0]).toContain('Revision 2');

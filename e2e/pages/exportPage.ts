@@ -17,9 +17,12 @@ export class ExportPage extends AppPage {
     return downloadPdf(this.page, () => this.tapButton('Create PDF'));
   }
 
-  shareAgain(entryName: RegExp) {
+  shareAgain(entryName: RegExp, { isSuperseded = false } = {}) {
     const button = this.getLogEntry(entryName).getByRole('button', { name: 'Share again' });
-    return downloadPdf(this.page, () => button.tap());
+    return downloadPdf(this.page, async () => {
+      await button.tap();
+      if (isSuperseded) await this.tapButton('Use it anyway');
+    });
   }
 
   async copySummary() {

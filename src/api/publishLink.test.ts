@@ -1,11 +1,13 @@
+import { buildSheet } from '../../test/builders';
 import { CONNECTION, createErrorResponse, waitForAbort } from '../../test/fakeHandoverServer';
 import { createLinkFixture } from '../../test/linkFixture';
+import { createIssuedSheet, type Handover } from '../domain/handover';
 import { ALL_LINKS } from '../storage/linkRepository';
 import { refreshLinks } from './linkOperations';
 import { findExceededLimit, publishLink } from './publishLink';
 
-async function createUploadFixture() {
-  const fixture = await createLinkFixture();
+async function createUploadFixture(handoverChanges: Partial<Handover> = {}) {
+  const fixture = await createLinkFixture(handoverChanges);
   const controller = new AbortController();
   const job = { ...fixture, connection: CONNECTION, signal: controller.signal, onProgress() {} };
   return {
@@ -51,6 +53,18 @@ it('sends only the details that the recipient’s page shows', async () => {
     expiresInDays: 30,
     utcOffsetMinutes: 600,
   });
+});
+
+it.each([
+  [['Plant A', 'Plant B', 'Plant A', ''], 'Plant A · Plant B'],
+  [['A', 'B', 'C', 'D', 'E', 'F'], 'A · B · C · D · and 2 more'],
+])('sends the sites %j of a pack as "%s"', async (sites, expected) => {
+  const sheets = sites.map((site) => createIssuedSheet(buildSheet({ site }), 1));
+  const { server, startUpload } = await createUploadFixture({ site: '', sheets });
+
+  await startUpload();
+
+  expect(await server.fetch.mock.lastCall![0].json()).toMatchObject({ site: expected });
 });
 
 it('uploads nothing if the link cannot be stored', async () => {

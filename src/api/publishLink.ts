@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import type { Handover } from '../domain/handover';
 import { LINK_LIFETIME_DAYS, type Link } from '../domain/link';
+import { formatSites } from '../export/reportText';
 import { formatSheetTitle } from '../i18n/formatSheet';
 import type { Services } from '../services/services';
 import type { UploadRequest } from '../services/uploader/uploader';
@@ -31,10 +32,11 @@ export function findExceededLimit({ byteCount, sheets }: Handover): ApiFailure |
 }
 
 /** Everything that leaves the phone apart from the PDF. */
-function describeHandover({ title, site, sheets, sha256, byteCount }: Handover): NewHandover {
+function describeHandover(handover: Handover): NewHandover {
+  const { title, sheets, sha256, byteCount } = handover;
   return {
     title,
-    site,
+    site: formatSites(handover),
     sheets: sheets.map((sheet) => ({
       sheetNumber: sheet.number,
       revision: sheet.revision,

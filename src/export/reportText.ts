@@ -1,13 +1,18 @@
 import { formatDecimal } from '../domain/decimal';
+import { listDistinctValues, type Handover } from '../domain/handover';
 import { isCalibrationExpired } from '../domain/instrument';
 import { countAnswers } from '../domain/qa';
 import { UNIT_BY_KIND, type Reading } from '../domain/reading';
 import type { Sheet } from '../domain/sheet';
 import type { SheetSummary } from '../domain/sheetSummary';
+import { joinParts } from '../domain/text';
 import { getUtcOffset, type Timestamp } from '../domain/time';
 import { t } from '../i18n';
 import { formatLimitBasis, formatPassLimit } from '../i18n/formatReading';
 import { formatTimestamp } from '../i18n/formatValues';
+
+const MAX_VALUE_COUNT = 4;
+const MAX_VALUE_LENGTH = 60;
 
 export type SheetOutcome = Pick<SheetSummary, 'recommendation' | 'isIncomplete'>;
 
@@ -69,4 +74,17 @@ export function truncateList(items: string[], maxCount: number): string[] {
 export function truncateText(text: string, maxLength: number): string {
   const characters = Array.from(text);
   return characters.length <= maxLength ? text : `${characters.slice(0, maxLength).join('')}…`;
+}
+
+/** Returns the distinct `values`, limited in length and in count. */
+export function listShortValues(values: string[]): string[] {
+  const shortValues = listDistinctValues(values).map((value) =>
+    truncateText(value, MAX_VALUE_LENGTH),
+  );
+  return truncateList(shortValues, MAX_VALUE_COUNT);
+}
+
+/** "Plant B", or for a pack of several sites "Plant A · Plant B". */
+export function formatSites({ site, sheets }: Handover): string {
+  return site || joinParts(listShortValues(sheets.map((sheet) => sheet.site)));
 }

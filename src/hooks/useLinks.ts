@@ -3,7 +3,13 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { refreshLinks, type LinkFailure } from '../api/linkOperations';
 import { isPublished, type Link } from '../domain/link';
 import { useStorage } from '../providers/StorageProvider';
-import { ALL_LINKS, listLinks, type LinkScope } from '../storage/linkRepository';
+import {
+  ALL_LINKS,
+  listLinks,
+  listSheetLinks,
+  type HandoverLink,
+  type LinkScope,
+} from '../storage/linkRepository';
 
 const QUERY_KEY = ['handovers', 'links'];
 
@@ -17,6 +23,15 @@ export function useLinks(): Link[] {
       return links.filter(isPublished);
     },
     staleTime: Infinity,
+  });
+  return data;
+}
+
+export function useSheetLinks(sheetId: string): HandoverLink[] {
+  const { database } = useStorage();
+  const { data = [] } = useQuery({
+    queryKey: [...QUERY_KEY, sheetId],
+    queryFn: () => database.read((orm) => listSheetLinks(orm, sheetId)),
   });
   return data;
 }

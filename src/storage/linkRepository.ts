@@ -1,5 +1,6 @@
-import { and, desc, eq, getTableColumns, notInArray } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, notInArray, sql } from 'drizzle-orm';
 
+import type { Handover } from '../domain/handover';
 import { FINAL_STATUSES, type Link, type LinkState } from '../domain/link';
 import type { Orm } from './database';
 import { handovers } from './schema/handovers';
@@ -25,6 +26,21 @@ export function listLinks(orm: Orm, { sheetId, handoverId }: LinkScope): Promise
         handoverId === undefined ? undefined : eq(links.handoverId, handoverId),
       ),
     )
+    .orderBy(desc(links.createdAt));
+}
+
+export interface HandoverLink {
+  link: Link;
+  handover: Handover;
+}
+
+/** Returns the links of every revision and pack that holds the sheet, the latest first. */
+export function listSheetLinks(orm: Orm, sheetId: string): Promise<HandoverLink[]> {
+  return orm
+    .select({ link: links, handover: handovers })
+    .from(links)
+    .innerJoin(handovers, eq(handovers.id, links.handoverId))
+    .where(sql`${sheetId} in (select value ->> 'id' from json_each(${handovers.sheets}))`)
     .orderBy(desc(links.createdAt));
 }
 

@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatValues';
 import { html, type Html } from '../html';
 import type { Letterhead } from '../reportContent';
-import { formatZonedTimestamp, truncateList, truncateText } from '../reportText';
+import { formatZonedTimestamp, listShortValues } from '../reportText';
 import {
   renderCounts,
   renderFieldRows,
@@ -18,9 +18,6 @@ import {
   type Field,
 } from './layout';
 import { renderResultCounts } from './outcomeSections';
-
-const MAX_VALUE_COUNT = 4;
-const MAX_VALUE_LENGTH = 60;
 
 export interface PackEntry {
   sheet: Sheet;
@@ -37,10 +34,7 @@ export interface PackReport {
 }
 
 function formatValues(values: string[]): string {
-  const shortValues = listDistinctValues(values).map((value) =>
-    truncateText(value, MAX_VALUE_LENGTH),
-  );
-  return truncateList(shortValues, MAX_VALUE_COUNT).join('\n');
+  return listShortValues(values).join('\n');
 }
 
 function formatDateRange(sheets: Sheet[]): string {

@@ -48,7 +48,18 @@ export const handover = {
     incomplete_other: '{{count}} sheets are incomplete',
     incompleteHint_one: 'It will be marked Incomplete in the pack.',
     incompleteHint_other: 'They will be marked Incomplete in the pack.',
+    mixedClients: 'These sheets are for {{total}} different clients',
+    mixedClientsHint: 'Whoever gets this pack will see the sheets of each one: {{clients}}',
     sheets: 'Sheets, in page order',
+  },
+  superseded: {
+    badge: 'Superseded',
+    revisionTitle: 'Revision {{revision}} is superseded',
+    packTitle: 'This pack is superseded',
+    sheet: '{{title}}: revision {{latestRevision}} has replaced revision {{revision}}.',
+    warning:
+      'The results and recommendation in this PDF may no longer stand, and nothing in it says so.',
+    proceed: 'Use it anyway',
   },
   log: {
     subtitle: 'Every PDF, as it was issued',
@@ -62,6 +73,8 @@ export const handover = {
     pack: 'Pack',
     pageCount_one: '{{count}} page',
     pageCount_other: '{{count}} pages',
+    includesPrices: 'Includes prices',
+    mayIncludePrices: 'May include prices',
     shareAgain: 'Share again',
     shortChecksum: 'SHA-256 {{prefix}}…',
     showChecksum: 'Show checksum',

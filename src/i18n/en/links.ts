@@ -135,6 +135,14 @@ export const links = {
     confirm: 'Revoke link',
     done: 'Link revoked',
   },
+  outdated: {
+    revisionTitle: 'A link to revision {{revision}} is still live',
+    packTitle: 'A link to the pack “{{title}}” is still live',
+    superseded:
+      'It shows revision {{revision}} ({{headline}}), which revision {{latestRevision}} has replaced. Revoke it, and tell whoever has it.',
+    edited:
+      'It shows revision {{revision}} ({{headline}}), and the sheet has been edited since. If that no longer stands, revoke it and tell whoever has it.',
+  },
   stillLive: {
     title_one: "Couldn't revoke the link",
     title_other: "Couldn't revoke {{count}} links",
@@ -148,6 +156,8 @@ export const links = {
     revoking: 'Revoking links first',
     notice_one: 'Its live link will be revoked first.',
     notice_other: 'Its {{count}} live links will be revoked first.',
+    replyNotice_one: 'The client’s reply will be deleted from your log too.',
+    replyNotice_other: '{{count}} client replies will be deleted from your log too.',
     allNotice_one: 'Your live link will be revoked first.',
     allNotice_other: 'Your {{count}} live links will be revoked first.',
     warning: "If you delete now, you won't be able to revoke from this phone later.",

@@ -17,6 +17,7 @@ import { useShareLink } from '../links/useShareLink';
 import { ExportFooter } from './ExportFooter';
 import { ExportOptions } from './ExportOptions';
 import { OutcomeCard } from './OutcomeCard';
+import { OutdatedLinkNotices } from './OutdatedLinkNotices';
 import { RevisionsSection } from './RevisionsSection';
 import { SummarySection } from './SummarySection';
 
@@ -52,6 +53,7 @@ export function ExportScreen({ navigation }: EditorScreenProps<'Export'>): React
       footer={<ExportFooter issuer={issuer} linkSharer={linkSharer} onIssued={announceRevision} />}
     >
       <OutcomeCard sheet={sheet} />
+      <OutdatedLinkNotices sheet={sheet} latestRevision={latestRevision?.revision ?? 0} />
       {blockerCount > 0 && (
         <ListCard>
           <ListRow

@@ -6,36 +6,38 @@ import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
 import { Columns, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { Handover } from '../../domain/handover';
+import type { LogEntry } from '../../domain/handover';
 import { joinParts } from '../../domain/text';
+import { formatSites } from '../../export/reportText';
 import { useShareHandover } from '../../hooks/useShareExports';
 import { t } from '../../i18n';
 import { formatByteCount } from '../../i18n/formatByteCount';
+import { formatReference } from '../../i18n/formatHandover';
 import { formatTimestamp } from '../../i18n/formatValues';
 import { SPACING } from '../../theme/tokens';
 import { HandoverLinks } from '../links/HandoverLinks';
 import { ShareLinkButton } from '../links/ShareLinkButton';
 import type { LinkSharer } from '../links/useShareLink';
 import { HandoverMenu, type HandoverProps } from './HandoverMenu';
+import { HandoverWarnings } from './HandoverWarnings';
 import { PackOutcomeRow, SheetOutcomeRow } from './Outcomes';
+import { useConfirmSharing } from './useConfirmSharing';
 
 const CHECKSUM_PREFIX_LENGTH = 8;
 
 interface HandoverCardProps extends HandoverProps {
+  handover: LogEntry;
   /** Belongs to the screen, so that an upload outlives a card that scrolls out of view. */
   linkSharer: LinkSharer;
-}
-
-function formatReference({ revision, sheets }: Handover): string {
-  return revision === null
-    ? joinParts([t('handover.card.pack'), t('report.pack.sheetCount', { count: sheets.length })])
-    : joinParts([t('handover.card.revision', { revision }), sheets[0]?.number]);
 }
 
 /** One entry of the handover log: a revision or a pack. */
 export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardProps): ReactNode {
   const { shareLink, progress } = linkSharer;
   const sharing = useShareHandover();
+  const confirmSharing = useConfirmSharing(handover);
+  const isSuperseded = handover.supersededSheets.length > 0;
+  const sites = formatSites(handover);
   const sheet = handover.sheets.find(({ id }) => id === handover.sheetId);
   const reference = formatReference(handover);
   const issueLine = t('report.issued', { time: formatTimestamp(handover.issuedAt) });
@@ -59,9 +61,14 @@ export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardPr
         </View>
         <HandoverMenu handover={handover} onDeleted={onDeleted} />
       </Row>
-      {sheet ? <SheetOutcomeRow sheet={sheet} /> : <PackOutcomeRow sheets={handover.sheets} />}
+      <HandoverWarnings handover={handover} />
+      {sheet ? (
+        <SheetOutcomeRow sheet={sheet} isSuperseded={isSuperseded} />
+      ) : (
+        <PackOutcomeRow sheets={handover.sheets} isSuperseded={isSuperseded} />
+      )}
       <View>
-        {handover.site !== '' && <Text numberOfLines={1}>{handover.site}</Text>}
+        {sites !== '' && <Text numberOfLines={1}>{sites}</Text>}
         <Text preset="secondary" color="neutral">
           {issueLine}
         </Text>
@@ -75,13 +82,16 @@ export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardPr
           icon="share-variant-outline"
           variant="tonal"
           isBusy={sharing.isPending}
-          onPress={() => sharing.mutate(handover)}
+          onPress={() => void confirmSharing(() => sharing.mutate(handover))}
         />
         {shareLink && (
-          <ShareLinkButton isDisabled={progress !== null} onPress={() => shareLink(handover)} />
+          <ShareLinkButton
+            isDisabled={progress !== null}
+            onPress={() => void confirmSharing(() => shareLink(handover))}
+          />
         )}
       </Columns>
-      <HandoverLinks handoverId={handover.id} />
+      <HandoverLinks handover={handover} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import type { LogEntry } from '../../domain/handover';
 import { getCurrentStatus, isLive, type Link } from '../../domain/link';
 import { joinParts } from '../../domain/text';
 import { useLinks } from '../../hooks/useLinks';
@@ -11,7 +12,7 @@ import { formatInstant } from '../../i18n/formatLink';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { SPACING } from '../../theme/tokens';
 import { AcknowledgementQuote } from './AcknowledgementQuote';
-import { LinkActions } from './LinkActions';
+import { LinkActions, type LinkProps } from './LinkActions';
 import { LINK_APPEARANCE } from './linkAppearance';
 
 function formatLifetime(link: Link): string | false {
@@ -20,7 +21,7 @@ function formatLifetime(link: Link): string | false {
   return getCurrentStatus(link) !== 'missing' && t('links.entry.closed', { time });
 }
 
-function LinkEntry({ link }: { link: Link }): ReactNode {
+function LinkEntry({ link, handover }: LinkProps): ReactNode {
   const styles = useStyles();
   const { acknowledgement } = link;
   const status = getCurrentStatus(link);
@@ -43,16 +44,16 @@ function LinkEntry({ link }: { link: Link }): ReactNode {
         {joinParts([creationLine, formatLifetime(link), checkLine], '\n')}
       </Text>
 
-      {isLive(link) && <LinkActions link={link} />}
+      {isLive(link) && <LinkActions link={link} handover={handover} />}
     </Stack>
   );
 }
 
 /** The links of one log entry in their last known state, the latest first. */
-export function HandoverLinks({ handoverId }: { handoverId: string }): ReactNode {
+export function HandoverLinks({ handover }: { handover: LogEntry }): ReactNode {
   return useLinks()
-    .filter((link) => link.handoverId === handoverId)
-    .map((link) => <LinkEntry key={link.id} link={link} />);
+    .filter((link) => link.handoverId === handover.id)
+    .map((link) => <LinkEntry key={link.id} link={link} handover={handover} />);
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -6,11 +6,13 @@ import { isPublished, LINK_LIFETIME_DAYS, type Link } from '../../domain/link';
 import { joinParts } from '../../domain/text';
 import { t } from '../../i18n';
 import { formatByteCount } from '../../i18n/formatByteCount';
+import { formatPriceNotice, formatReference } from '../../i18n/formatHandover';
 import { formatInstant, formatServerHost } from '../../i18n/formatLink';
 
 type Recovery = 'retry' | 'openSettings' | 'sharePdf';
 
 export function describeUpload(handover: Handover, serverUrl: string): DialogContent<'upload'> {
+  const summary = joinParts([formatReference(handover), formatPriceNotice(handover)], '\n');
   const details = [
     t('handover.card.pageCount', { count: handover.pageCount }),
     formatByteCount(handover.byteCount),
@@ -25,7 +27,7 @@ export function describeUpload(handover: Handover, serverUrl: string): DialogCon
   return {
     icon: 'cloud-upload-outline',
     title: t('links.confirmUpload.title'),
-    message: `${contents}\n\n${access} ${t('links.confirmUpload.retention')}`,
+    message: `${summary}\n\n${contents}\n\n${access} ${t('links.confirmUpload.retention')}`,
     actions: [{ value: 'upload', label: t('links.confirmUpload.action') }],
   };
 }

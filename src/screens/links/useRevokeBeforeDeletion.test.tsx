@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createLinkFixture } from '../../../test/linkFixture';
+import { ACKNOWLEDGEMENT, createLinkFixture } from '../../../test/linkFixture';
 import { fillField, pressButton } from '../../../test/renderApp';
 import { readLinksAfterRelaunch, renderLinks } from '../../../test/renderLinks';
 import { SERVER_CONNECTION_SECRET } from '../../services/secretStore/secretStore';
 
 const SHEET_STEPS = ['Actions for DB-03', 'Delete'];
+const PACK_STEPS = ['Handover log', 'Actions for DB-03', 'Delete pack'];
 const ALL_DATA_STEPS = ['Settings', 'Delete all data'];
 
 async function confirmAllDataDeletion() {
@@ -18,7 +19,7 @@ describe.each([
   {
     subject: 'a pack',
     handoverChanges: { sheetId: null, revision: null },
-    steps: ['Handover log', 'Actions for DB-03', 'Delete pack'],
+    steps: PACK_STEPS,
     successText: 'Pack deleted',
   },
   {
@@ -62,6 +63,19 @@ describe.each([
     await screen.findByText(successText);
     expect(await readLinksAfterRelaunch(fixture)).toEqual([]);
   });
+});
+
+it.each([
+  ['a sheet', {}, SHEET_STEPS],
+  ['a pack', { sheetId: null, revision: null }, PACK_STEPS],
+])('says that deleting %s deletes the reply to its expired link', async (_, changes, steps) => {
+  const fixture = await createLinkFixture(changes);
+  await fixture.addLink({ status: 'expired', acknowledgement: ACKNOWLEDGEMENT });
+
+  await renderLinks(fixture, steps);
+
+  expect(await screen.findByText(/The client’s reply will be deleted/)).toBeOnTheScreen();
+  await pressButton('Cancel');
 });
 
 it('warns that the PDF of an unfinished upload may stay on the server', async () => {

@@ -16,7 +16,7 @@ type DeletionText = Pick<DialogContent, 'title' | 'message'>;
 interface DeletionGuard {
   /** Revokes the links of `scope`. If some stay live, the user decides. */
   revokeOrConfirm: (scope: LinkScope) => Promise<boolean>;
-  /** Asks for confirmation with `text` and the number of live links, then calls the above. */
+  /** Asks for confirmation with `text` and the counts of live links and replies, then revokes. */
   confirmAndRevoke: (scope: LinkScope, text: DeletionText) => Promise<boolean>;
 }
 
@@ -52,7 +52,9 @@ export function useRevokeBeforeDeletion(): DeletionGuard {
     const links = await database.read((orm) => listLinks(orm, scope));
     const count = links.filter(isLive).length;
     const notice = count > 0 && t('links.deletion.notice', { count });
-    const message = joinParts([text.message, notice], '\n\n');
+    const replyCount = links.filter((link) => link.acknowledgement !== null).length;
+    const replyNotice = replyCount > 0 && t('links.deletion.replyNotice', { count: replyCount });
+    const message = joinParts([text.message, notice, replyNotice], '\n\n');
     return (await confirmDeletion({ ...text, message })) && revokeOrConfirm(scope);
   }
 

@@ -23,14 +23,32 @@ it.each([
   expect(fixture.server.fetch).not.toHaveBeenCalled();
 });
 
-it('says what will be uploaded, and what stays, and makes no request on Cancel', async () => {
+it('says what will be uploaded and for how long', async () => {
   const fixture = await createLinkFixture();
 
   await renderLinks(fixture, SHARE_STEPS);
 
-  const message = await screen.findByText(/^“DB-03” \(2 pages, 240 kB\).*handover\.example\.com/);
+  const message = await screen.findByText(/“DB-03” \(2 pages, 240 kB\).*handover\.example\.com/);
   expect(message).toHaveTextContent(/30 days.*the PDF is deleted.*stay on the server/);
   await pressButton('Cancel');
+});
+
+it('names the revision and says that it includes prices', async () => {
+  const fixture = await createLinkFixture({ includesPrices: true });
+
+  await renderLinks(fixture, SHARE_STEPS);
+
+  expect(
+    await screen.findByText(/^Revision 1 · TS-270108-K4Q9\sIncludes prices/),
+  ).toBeOnTheScreen();
+  await pressButton('Cancel');
+});
+
+it('makes no request on Cancel', async () => {
+  const fixture = await createLinkFixture();
+
+  await renderLinks(fixture, [...SHARE_STEPS, 'Cancel']);
+
   expect(fixture.server.fetch).not.toHaveBeenCalled();
 });
 

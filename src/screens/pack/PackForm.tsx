@@ -5,9 +5,14 @@ import { Card } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
-import { findCommonSite, MAX_PACK_TITLE_LENGTH, type Handover } from '../../domain/handover';
+import {
+  findCommonSite,
+  MAX_PACK_TITLE_LENGTH,
+  type Handover,
+  type LogEntry,
+  type PackSheet,
+} from '../../domain/handover';
 import type { Sheet } from '../../domain/sheet';
-import type { SheetSummary } from '../../domain/sheetSummary';
 import { issuePack } from '../../export/issuePack';
 import { useIssueHandover } from '../../hooks/useIssueHandover';
 import { t } from '../../i18n';
@@ -20,20 +25,21 @@ import { HandoverCard } from '../handoverLog/HandoverCard';
 import { useShareLink } from '../links/useShareLink';
 import { StackScreen } from '../shared/StackScreen';
 import { IncompleteNotice } from './IncompleteNotice';
+import { MixedClientsNotice } from './MixedClientsNotice';
 import { PackSheetCard } from './PackSheetCard';
 
 /** `sheets` are in page order. */
-export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
+export function PackForm({ sheets }: { sheets: PackSheet[] }): ReactNode {
   const { database } = useStorage();
-  const listRef = useRef<FlashListRef<SheetSummary>>(null);
+  const listRef = useRef<FlashListRef<PackSheet>>(null);
   const [title, setTitle] = useState(() => findCommonSite(sheets) || t('report.pack.title'));
-  const [issuedPack, setIssuedPack] = useState<Handover | null>(null);
+  const [issuedPack, setIssuedPack] = useState<LogEntry | null>(null);
   const sheetIds = sheets.map((sheet) => sheet.id);
   const issuer = useIssueHandover((job) => issuePack(job, { title, sheetIds }));
   const linkSharer = useShareLink();
 
   function showPack(pack: Handover): void {
-    setIssuedPack(pack);
+    setIssuedPack({ ...pack, supersededSheets: [] });
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
@@ -65,6 +71,7 @@ export function PackForm({ sheets }: { sheets: SheetSummary[] }): ReactNode {
           onChange={setTitle}
         />
       </Card>
+      <MixedClientsNotice sheets={sheets} />
       <IncompleteNotice sheets={sheets} />
       <ExportOptions loadSheets={loadSheets} onCostsChange={cancelSharing} />
       <Section title={t('handover.pack.sheets')} />

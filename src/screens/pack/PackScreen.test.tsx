@@ -4,10 +4,10 @@ import { buildCompleteSheet } from '../../../test/builders';
 import { suspendNextRender } from '../../../test/exportFixture';
 import { fillField, pressButton, renderApp } from '../../../test/renderApp';
 
-async function renderPack() {
+async function renderPack(secondClient = '') {
   const sheets = [
-    buildCompleteSheet({ board: 'DB-2' }),
-    buildCompleteSheet({ board: 'DB-10', testerProved: false }),
+    buildCompleteSheet({ board: 'DB-2', client: 'Acme Foods' }),
+    buildCompleteSheet({ board: 'DB-10', client: secondClient, testerProved: false }),
   ];
   const services = await renderApp({ sheets });
   for (const name of ['Select sheets', 'Select all', 'Create pack']) await pressButton(name);
@@ -21,6 +21,19 @@ describe('Handover pack', () => {
 
     expect(screen.getByText('1 sheet is incomplete')).toBeOnTheScreen();
     expect(screen.getByText('• DB-10')).toBeOnTheScreen();
+  });
+
+  it('warns when the sheets name different clients', async () => {
+    await renderPack('Borden Mills');
+
+    expect(screen.getByText('These sheets are for 2 different clients')).toBeOnTheScreen();
+    expect(screen.getByText(/Acme Foods · Borden Mills$/)).toBeOnTheScreen();
+  });
+
+  it.each(['', 'ACME  foods '])('does not count "%s" as another client', async (client) => {
+    await renderPack(client);
+
+    expect(screen.queryByText(/different clients/)).toBeNull();
   });
 
   it('shows progress, then shares the pack under its title', async () => {
