@@ -1,12 +1,12 @@
 import { hash } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { buildSheet } from '../dev/sampleData.js';
+import { buildPdf, buildSheet } from '../dev/sampleData.js';
 import { SAMPLE_PDF } from './support/client.js';
 import { it } from './support/fixtures.js';
 import { readPage } from './support/responses.js';
 
-const buildComplete = (recommendation) => buildSheet({ recommendation });
-const buildIncomplete = (recommendation) => buildSheet({ recommendation, isIncomplete: true });
+const buildCompleteSheet = (recommendation) => buildSheet({ recommendation });
+const buildIncompleteSheet = (recommendation) => buildSheet({ recommendation, isIncomplete: true });
 const MIXED_COUNTS = { pass: 1, fail: 2, notTested: 3, overridden: 4 };
 
 async function renderPage(client, overrides) {
@@ -20,8 +20,17 @@ describe("the recipient's page", () => {
     expect(page.getTexts('h1')).toEqual(['DB-03 · Circuit 12']);
     expect(page.getTexts('h1 + p')).toEqual(['Plant B']);
     expect(page.getTexts('.sheet p')).toEqual(['TS-270108-K4Q9 · Revision 2', '7 pass']);
-    expect(page.getTexts('a')).toEqual(['Download PDF (2 KB)']);
+    expect(page.getTexts('a')).toEqual(['Download PDF (2 kB)']);
     expect(page.getTexts('.checksum')).toEqual([hash('sha256', SAMPLE_PDF)]);
+  });
+
+  it.for([
+    [240_000, 'Download PDF (240 kB)'],
+    [2_500_000, 'Download PDF (2.5 MB)'],
+  ])('prints %i bytes in decimal units', async ([sizeBytes, expected], { client }) => {
+    const handover = await client.publishHandover({}, buildPdf(sizeBytes));
+    const page = await readPage(client.openLink(handover));
+    expect(page.getTexts('a')).toEqual([expected]);
   });
 
   it('answers concurrent visits each with its own handover', async ({ client }) => {
@@ -78,12 +87,22 @@ describe("the recipient's page", () => {
 
 describe('the headline', () => {
   it.for([
-    ['all accepted', [buildComplete('accept')], 'Accept', 'pass'],
-    ['one conditional', [buildComplete('acceptConditional')], 'Accept with conditions', 'warning'],
-    ['one held', [buildComplete('hold'), buildComplete('acceptConditional')], 'Hold', 'warning'],
-    ['one rejected', [buildComplete('hold'), buildComplete('reject')], 'Reject', 'fail'],
-    ['one incomplete', [buildIncomplete('accept')], 'Incomplete', 'warning'],
-    ['one with no recommendation', [buildComplete(null)], 'Incomplete', 'warning'],
+    ['all accepted', [buildCompleteSheet('accept')], 'Accept', 'pass'],
+    [
+      'one conditional',
+      [buildCompleteSheet('acceptConditional')],
+      'Accept with conditions',
+      'warning',
+    ],
+    [
+      'one held',
+      [buildCompleteSheet('hold'), buildCompleteSheet('acceptConditional')],
+      'Hold',
+      'warning',
+    ],
+    ['one rejected', [buildCompleteSheet('hold'), buildCompleteSheet('reject')], 'Reject', 'fail'],
+    ['one incomplete', [buildIncompleteSheet('accept')], 'Incomplete', 'warning'],
+    ['one with no recommendation', [buildCompleteSheet(null)], 'Incomplete', 'warning'],
     [
       'one accepted with failed readings',
       [buildSheet({ resultCounts: MIXED_COUNTS })],
@@ -91,21 +110,30 @@ describe('the headline', () => {
       'warning',
     ],
     [
+      'one accepted with no passed reading',
+      [buildSheet({ resultCounts: { pass: 0, fail: 0, notTested: 3, overridden: 0 } })],
+      'Incomplete',
+      'warning',
+    ],
+    [
       'one incomplete and one rejected',
-      [buildIncomplete('accept'), buildComplete('reject')],
+      [buildIncompleteSheet('accept'), buildCompleteSheet('reject')],
       'Incomplete',
       'fail',
     ],
   ])('follows the worst sheet: %s', async ([, sheets, headline, tone], { client }) => {
-    const page = await renderPage(client, { sheets: [buildComplete('accept'), ...sheets] });
+    const page = await renderPage(client, { sheets: [buildCompleteSheet('accept'), ...sheets] });
     expect(page.getTexts(`.verdict.tone-${tone} h2`)).toEqual([headline]);
   });
 
   it.for([
-    ['Provisional recommendation: Accept.', [buildIncomplete('accept')]],
-    ['Provisional recommendation: Reject.', [buildIncomplete('accept'), buildComplete('reject')]],
-    ['Provisional recommendation: Hold.', [buildIncomplete(null), buildComplete('hold')]],
-    ['No recommendation yet.', [buildComplete('accept'), buildIncomplete(null)]],
+    ['Provisional recommendation: Accept.', [buildIncompleteSheet('accept')]],
+    [
+      'Provisional recommendation: Reject.',
+      [buildIncompleteSheet('accept'), buildCompleteSheet('reject')],
+    ],
+    ['Provisional recommendation: Hold.', [buildIncompleteSheet(null), buildCompleteSheet('hold')]],
+    ['No recommendation yet.', [buildCompleteSheet('accept'), buildIncompleteSheet(null)]],
   ])('stands above "%s"', async ([expected, sheets], { client }) => {
     const page = await renderPage(client, { sheets });
     expect(page.getTexts('.verdict-summary strong')).toEqual([expected]);
@@ -126,7 +154,12 @@ describe('a pack', () => {
   });
 
   it('does not count a provisional Accept as accepted', async ({ client }) => {
-    const sheets = [buildSheet(), buildSheet(), buildIncomplete('accept'), buildComplete('hold')];
+    const sheets = [
+      buildSheet(),
+      buildSheet(),
+      buildIncompleteSheet('accept'),
+      buildCompleteSheet('hold'),
+    ];
     const page = await renderPage(client, { sheets });
     expect(page.getTexts('.chips .chip')).toEqual(['1 Hold', '1 Incomplete', '2 Accept']);
   });
@@ -134,8 +167,8 @@ describe('a pack', () => {
   it('collapses only its best sheets', async ({ client }) => {
     const sheets = [
       ...Array(5).fill(buildSheet()),
-      buildIncomplete('accept'),
-      buildComplete('reject'),
+      buildIncompleteSheet('accept'),
+      buildCompleteSheet('reject'),
     ];
     const page = await renderPage(client, { sheets });
     expect(page.getTexts('.sheet .chip').slice(0, 2)).toEqual(['Reject', 'Incomplete']);

@@ -49,9 +49,26 @@ describe('uploading a PDF', () => {
     expect(await client.getStatus(handover)).toMatchObject({ status: 'uploading' });
   });
 
-  it('refuses a size other than the declared one', async ({ client }) => {
-    const handover = await client.createHandover({ sizeBytes: 1999 });
+  it('refuses a body shorter than the declared size', async ({ client }) => {
+    const handover = await client.createHandover({ sizeBytes: 2001 });
     expect(await readError(client.uploadPdf(handover))).toEqual(CHECKSUM_MISMATCH);
+  });
+
+  it('refuses a Content-Length past the declared size before any body is sent', async ({
+    client,
+  }) => {
+    const upload = client.startUpload(await client.createHandover({ sizeBytes: 2000 }), 2001);
+    expect(await upload.result).toEqual(CHECKSUM_MISMATCH);
+  });
+
+  it('refuses a chunked body past the declared size before it ends', async ({
+    client,
+    instance,
+  }) => {
+    const upload = client.startUpload(await client.createHandover({ sizeBytes: 300_000 }));
+    upload.stream.write(THREE_CHUNK_PDF);
+    expect(await upload.result).toEqual(CHECKSUM_MISMATCH);
+    expect(await instance.countChunks()).toBe(0);
   });
 
   it('refuses an empty body', async ({ client }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { assertHandoverActive, RequestError } from '../domain/errors.js';
 import type { Handover } from '../domain/handover.js';
-import { assertPdfSize, verifyPdfStream } from '../domain/pdfStream.js';
+import { assertBodySize, verifyPdfStream } from '../domain/pdfStream.js';
 import type { Services } from '../services.js';
 
 /** Reads with backpressure. The socket stays open on an early exit, so a refusal can be sent. */
@@ -21,7 +21,7 @@ export async function storePdf(
   request: IncomingMessage,
 ): Promise<Handover> {
   assertHandoverActive(handover);
-  assertPdfSize(Number(request.headers['content-length'] ?? 0));
+  assertBodySize(Number(request.headers['content-length'] ?? 0), handover.sizeBytes);
 
   const uploadId = randomUUID();
   try {

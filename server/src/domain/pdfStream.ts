@@ -12,6 +12,17 @@ export function assertPdfSize(sizeBytes: number): void {
   }
 }
 
+/** Throws if `sizeBytes` exceeds MAX_PDF_BYTES or `declaredBytes`. */
+export function assertBodySize(sizeBytes: number, declaredBytes: number): void {
+  assertPdfSize(sizeBytes);
+  if (sizeBytes > declaredBytes) {
+    throw new RequestError(
+      'checksum_mismatch',
+      `The body exceeds the declared ${declaredBytes} bytes`,
+    );
+  }
+}
+
 /** Yields CHUNK_BYTES at a time, then the remainder. Every chunk is a view of one reused buffer. */
 async function* splitIntoChunks(source: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   const chunk = Buffer.alloc(CHUNK_BYTES);
@@ -45,7 +56,7 @@ export async function* verifyPdfStream(
       throw new RequestError('invalid_pdf', `The body does not start with ${PDF_SIGNATURE}`);
     }
     sizeBytes += chunk.length;
-    assertPdfSize(sizeBytes);
+    assertBodySize(sizeBytes, expected.sizeBytes);
     hash.update(chunk);
     yield chunk;
   }

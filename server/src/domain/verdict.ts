@@ -14,9 +14,13 @@ function isAcceptance(recommendation: Recommendation | null): boolean {
   return recommendation === 'accept' || recommendation === 'acceptConditional';
 }
 
-/** No recommendation, or an acceptance beside a failed reading, overrides `isIncomplete: false`. */
+/**
+ * No recommendation, or an acceptance with a failed reading or no passed one, overrides
+ * `isIncomplete: false`.
+ */
 export function getSheetVerdict({ recommendation, isIncomplete, resultCounts }: Sheet): Verdict {
-  const isContradictory = isAcceptance(recommendation) && resultCounts.fail > 0;
+  const { pass, fail } = resultCounts;
+  const isContradictory = isAcceptance(recommendation) && (fail > 0 || pass === 0);
   return { recommendation, isIncomplete: isIncomplete || !recommendation || isContradictory };
 }
 

@@ -1,4 +1,4 @@
-import { MEBIBYTE, MINUTE_MS } from '../domain/limits.js';
+import { MINUTE_MS } from '../domain/limits.js';
 
 const dateFormat = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',
@@ -19,7 +19,8 @@ export function formatTimestamp(timestamp: Date, utcOffsetMinutes: number): stri
   return `${localTime} ${formatUtcOffset(utcOffsetMinutes)}`;
 }
 
+/** "240 kB" or "12.5 MB", in decimal units as the app prints them. */
 export function formatFileSize(sizeBytes: number): string {
-  if (sizeBytes < MEBIBYTE) return `${Math.ceil(sizeBytes / 1024)} KB`;
-  return `${(sizeBytes / MEBIBYTE).toFixed(1)} MB`;
+  const kilobytes = Math.ceil(sizeBytes / 1000);
+  return kilobytes < 1000 ? `${kilobytes} kB` : `${(kilobytes / 1000).toFixed(1)} MB`;
 }
