@@ -1,9 +1,10 @@
 import { saveServerConnection } from '../src/api/serverConnection';
 import type { Handover } from '../src/domain/handover';
 import type { Acknowledgement, Link } from '../src/domain/link';
+import { recordExport } from '../src/storage/handoverRepository';
 import { ALL_LINKS, insertLink, listLinks } from '../src/storage/linkRepository';
 import { buildRevision, createPhone } from './backupFixture';
-import { buildCompleteSheet } from './builders';
+import { buildCompleteSheet, NOW } from './builders';
 import { CONNECTION, installFakeServer } from './fakeHandoverServer';
 
 export const ACKNOWLEDGEMENT: Acknowledgement = {
@@ -48,6 +49,14 @@ export async function createLinkFixture(handoverChanges: Partial<Handover> = {})
     return link;
   }
 
+  /** Marks the sheet Exported, and adds `entries` to the log with their files. */
+  async function exportSheet(entries: Handover[] = []) {
+    await database.write((orm) => recordExport(orm, [sheet], entries, NOW));
+    for (const { filePath } of entries) {
+      await phone.storage.documents.writeBytes(filePath, Buffer.from(filePath));
+    }
+  }
+
   return {
     ...phone,
     server,
@@ -55,6 +64,7 @@ export async function createLinkFixture(handoverChanges: Partial<Handover> = {})
     sheet,
     handover,
     addLink,
+    exportSheet,
     readLinks: (scope = ALL_LINKS) => database.read((orm) => listLinks(orm, scope)),
     acknowledgeLink: ({ id }: Link, acknowledgement = ACKNOWLEDGEMENT) =>
       Object.assign(server.handovers.get(id)!, {

@@ -1,23 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRevision, storeRecords } from '../../../test/backupFixture';
-import { NOW } from '../../../test/builders';
-import { createLinkFixture, type LinkFixture } from '../../../test/linkFixture';
+import { buildRevision } from '../../../test/backupFixture';
+import { createLinkFixture } from '../../../test/linkFixture';
 import { pressButton } from '../../../test/renderApp';
 import { renderLinks } from '../../../test/renderLinks';
-import type { Handover } from '../../domain/handover';
-import { recordExport } from '../../storage/handoverRepository';
 
 const EXPORT_STEPS = [/, (Draft|Exported),/, 'Export'];
-
-function markExported({ database, sheet }: LinkFixture, newEntries: Handover[]) {
-  return database.write((orm) => recordExport(orm, [sheet], newEntries, NOW));
-}
 
 it('warns of a live link to a superseded revision', async () => {
   const fixture = await createLinkFixture();
   await fixture.addLink();
-  await markExported(fixture, [buildRevision(fixture.sheet, 2)]);
+  await fixture.exportSheet([buildRevision(fixture.sheet, 2)]);
 
   await renderLinks(fixture, EXPORT_STEPS);
 
@@ -41,7 +34,7 @@ it('warns of a live link to a sheet that has returned to Draft', async () => {
 it('gives no warning of a link to the current revision', async () => {
   const fixture = await createLinkFixture();
   await fixture.addLink();
-  await markExported(fixture, []);
+  await fixture.exportSheet();
 
   await renderLinks(fixture, EXPORT_STEPS);
 
@@ -62,7 +55,7 @@ it('gives no warning of a revoked link', async () => {
 it('revokes the link of a pack that holds a superseded revision', async () => {
   const fixture = await createLinkFixture({ sheetId: null, revision: null, title: 'Stage 2' });
   await fixture.addLink();
-  await storeRecords(fixture.storage, { handovers: [buildRevision(fixture.sheet, 2)] });
+  await fixture.exportSheet([buildRevision(fixture.sheet, 2)]);
   await renderLinks(fixture, EXPORT_STEPS);
   await screen.findByText('A link to the pack “Stage 2” is still live');
 

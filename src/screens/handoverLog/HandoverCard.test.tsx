@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { buildPack, buildRevision, storeRecords } from '../../../test/backupFixture';
+import { buildPack, buildRevision } from '../../../test/backupFixture';
 import { createLinkFixture } from '../../../test/linkFixture';
 import { pressButton } from '../../../test/renderApp';
 import { renderLinks } from '../../../test/renderLinks';
@@ -9,9 +9,9 @@ import { LIGHT_COLORS } from '../../theme/colors';
 /** The log holds revision 1 with a live link, a pack of that revision, and revision 2. */
 async function renderSupersededLog() {
   const fixture = await createLinkFixture();
-  const { sheet, storage } = fixture;
+  const { sheet } = fixture;
   await fixture.addLink();
-  await storeRecords(storage, { handovers: [buildPack(sheet), buildRevision(sheet, 2)] });
+  await fixture.exportSheet([buildPack(sheet), buildRevision(sheet, 2)]);
   await renderLinks(fixture, ['Handover log']);
   return fixture.services;
 }
