@@ -39,6 +39,31 @@ test('a client’s acknowledgement of a link reaches the handover log', async ({
   await expect(entry).toContainText('Relabel the <b>isolator</b>');
 });
 
+test('Export offers to revoke the link to a superseded revision', async ({ page, request }) => {
+  const records = new RecordsPage(page);
+  const links = new LinksPage(page);
+  const exportPage = new ExportPage(page);
+  await records.launchWithSamples();
+  await links.connectServer();
+  const editor = await records.openSheet('MCC-1');
+  await exportPage.openFromEditor();
+  const url = await links.shareAsLink();
+  await exportPage.tapButton('Back');
+  await editor.openTab('Labels');
+  await editor.chooseOption('Label status', 'Missing');
+  await editor.tapButton('Edit as Draft');
+  await exportPage.openFromEditor();
+  await exportPage.createPdf();
+  const warning = page.getByText(/which revision 2 has replaced/);
+  await expect(warning).toBeVisible();
+
+  await exportPage.getButton('Revoke').first().tap();
+  await exportPage.tapButton('Revoke link');
+
+  await expect(warning).toBeHidden();
+  expect((await request.get(url)).status()).toBe(410);
+});
+
 test('deleting a pack closes its link', async ({ page, request }) => {
   const links = new LinksPage(page);
   await links.launchWithSamples();

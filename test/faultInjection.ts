@@ -7,8 +7,15 @@ export interface Fault {
   mode: 'error' | 'kill';
 }
 
-/** Counts each SQL statement and each file write, move and delete as a step, once armed. */
-export function injectFault(services: Services, fault: Fault) {
+function throwInjectedError(): void {
+  throw new Error('Injected fault');
+}
+
+/**
+ * Counts each SQL statement and each file write, move and delete as a step, once armed. The
+ * returned `wrapStep` counts further functions. If `onFault` does not throw, its step still runs.
+ */
+export function injectFault(services: Services, fault: Fault, onFault = throwInjectedError) {
   const state = { isArmed: false, stepCount: 0, hasFired: false };
 
   function wrapStep<Parameters extends unknown[], Result>(
@@ -18,7 +25,8 @@ export function injectFault(services: Services, fault: Fault) {
       const isTarget = state.isArmed && state.stepCount++ === fault.stepIndex;
       if (!isTarget && !(state.hasFired && fault.mode === 'kill')) return runStep(...parameters);
       state.hasFired = true;
-      throw new Error('Injected fault');
+      onFault();
+      return runStep(...parameters);
     };
   }
 
@@ -56,7 +64,7 @@ export function injectFault(services: Services, fault: Fault) {
       },
     },
   };
-  return { services: faultyServices, state };
+  return { services: faultyServices, state, wrapStep };
 }
 
 /** Calls `runAttempt` with a fault at step 0, 1, 2… until it reports that the fault did not fire. */

@@ -55,7 +55,7 @@ function callApi<Data>(
 export function testConnection({
   serverUrl,
   uploadKey,
-}: ServerConnection): Promise<ApiResult<Schemas['Connection']>> {
+}: ServerConnection): Promise<ApiResult<z.infer<typeof connectionSchema>>> {
   return callApi({ serverUrl, token: uploadKey }, connectionSchema, (client, options) =>
     client.GET('/api/connection', { ...options }),
   );

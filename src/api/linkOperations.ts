@@ -1,3 +1,4 @@
+import { splitByWeight } from '../domain/batches';
 import { hasExpired, isFinal, isPublished, type Link, type LinkState } from '../domain/link';
 import type { Database } from '../storage/database';
 import { deleteLink, listLinks, updateLinkState, type LinkScope } from '../storage/linkRepository';
@@ -40,7 +41,7 @@ async function processLinks(
   const failures: LinkFailure[] = [];
 
   async function processServer(serverUrl: string): Promise<void> {
-    const queue = links.filter((link) => link.serverUrl === serverUrl);
+    const serverLinks = links.filter((link) => link.serverUrl === serverUrl);
     let serverFailure: ApiFailure | undefined;
 
     async function processLink(link: Link): Promise<void> {
@@ -50,8 +51,8 @@ async function processLinks(
       if (isTransient(failure)) serverFailure = failure;
     }
 
-    while (queue.length > 0) {
-      await Promise.all(queue.splice(0, CONCURRENT_REQUESTS_PER_SERVER).map(processLink));
+    for (const batch of splitByWeight(serverLinks, CONCURRENT_REQUESTS_PER_SERVER)) {
+      await Promise.all(batch.map(processLink));
     }
   }
 

@@ -5,10 +5,9 @@ import type { components } from './schema.generated';
 
 type Schemas = components['schemas'];
 
-export const connectionSchema: z.ZodType<Schemas['Connection']> = z.object({
+export const connectionSchema = z.object({
   service: z.literal('megohm'),
-  maxPdfBytes: z.int(),
-});
+}) satisfies z.ZodType<Pick<Schemas['Connection'], 'service'>>;
 
 export const createdHandoverSchema = z.object({
   id: z.uuid(),

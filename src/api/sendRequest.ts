@@ -2,6 +2,9 @@ import type { z } from 'zod';
 
 import { classifyErrorResponse, type ApiResult } from './apiResult';
 
+/** No transport throws these. `TypeError` is absent because `fetch` uses it for network failures. */
+const PROGRAMMING_ERROR_TYPES = [RangeError, ReferenceError, SyntaxError, URIError];
+
 export interface RawResponse {
   status: number;
   /** The text of the body, or its value if it is already parsed. */
@@ -49,7 +52,8 @@ export async function sendRequest<Data>(request: ApiRequest<Data>): Promise<ApiR
   if (signal?.aborted) abortRequest();
   try {
     return parseResponse(schema, await send(controller.signal, restartTimeout));
-  } catch {
+  } catch (error) {
+    if (PROGRAMMING_ERROR_TYPES.some((errorType) => error instanceof errorType)) throw error;
     return { failure: controller.signal.aborted && !signal?.aborted ? 'timeout' : 'offline' };
   } finally {
     clearTimeout(timer);

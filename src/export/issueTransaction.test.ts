@@ -1,5 +1,6 @@
 import { buildCompleteSheet, buildPhoto } from '../../test/builders';
 import { createExportFixture, type ExportFixture } from '../../test/exportFixture';
+import { injectFault, sweepFaults, type Fault } from '../../test/faultInjection';
 import { createTestServices } from '../../test/services/createTestServices';
 import type { ExportJob } from './exportJob';
 import { issuePack } from './issuePack';
@@ -8,36 +9,23 @@ import { issueRevision } from './issueRevision';
 const draft = buildCompleteSheet({ photos: [buildPhoto()] });
 const ready = buildCompleteSheet({ status: 'ready' });
 
-/** Makes each of `methodNames` call `onStep` before it runs. */
-function interceptMethods<Target>(
-  target: Target,
-  methodNames: (keyof Target)[],
-  onStep: () => void,
-) {
-  for (const name of methodNames) {
-    const method = target[name] as (...parameters: unknown[]) => unknown;
-    target[name] = (async (...parameters: unknown[]) => {
-      onStep();
-      return method(...parameters);
-    }) as Target[keyof Target];
-  }
-  return target;
-}
-
-/** Returns a fixture that calls `onStep` before every SQL statement, file step and render. */
-async function createInterceptedFixture(onStep: () => void) {
+/** Also counts each file read, image encoding and render as a step. */
+async function createFaultyFixture(fault: Fault, onFault?: () => void) {
   const services = createTestServices();
-  const { openConnection } = services.sqlite;
-  services.sqlite.openConnection = async (fileName) =>
-    interceptMethods(await openConnection(fileName), ['executeQuery', 'executeScript'], onStep);
-  interceptMethods(
-    services.fileSystem.documents,
-    ['hasFile', 'getUri', 'readBytes', 'writeBytes'],
-    onStep,
-  );
-  interceptMethods(services.imageProcessor, ['encodeJpegBase64'], onStep);
-  interceptMethods(services.pdfRenderer, ['renderPdf'], onStep);
-  return createExportFixture([draft, ready], services);
+  const { services: faultyServices, state, wrapStep } = injectFault(services, fault, onFault);
+  const { fileSystem, imageProcessor, pdfRenderer, sqlite } = faultyServices;
+  const { documents } = fileSystem;
+  documents.hasFile = wrapStep(documents.hasFile);
+  documents.getUri = wrapStep(documents.getUri);
+  documents.readBytes = wrapStep(documents.readBytes);
+  imageProcessor.encodeJpegBase64 = wrapStep(imageProcessor.encodeJpegBase64);
+  pdfRenderer.renderPdf = wrapStep(pdfRenderer.renderPdf);
+  const fixture = await createExportFixture([draft, ready], {
+    ...services,
+    sqlite: { ...services.sqlite, ...sqlite },
+    fileSystem: { ...services.fileSystem, documents },
+  });
+  return { ...fixture, state };
 }
 
 async function readState({ services, readLog, readSheet }: ExportFixture) {
@@ -48,38 +36,32 @@ async function readState({ services, readLog, readSheet }: ExportFixture) {
   };
 }
 
-function throwDiskError() {
-  throw new Error('Disk full');
-}
-
 describe.each([
   ['revision', 1, (job: ExportJob) => issueRevision(job, draft.id)],
   ['pack', 3, (job: ExportJob) => issuePack(job, { title: '', sheetIds: [draft.id, ready.id] })],
 ])('issuing a %s', (_name, entryCount, runExport) => {
-  it.each([
-    ['failure', throwDiskError],
-    ['cancel', (controller: AbortController) => controller.abort()],
-  ])('changes nothing after a %s at any step', async (_kind, interruptExport) => {
-    const onStep = jest.fn();
-    const fixture = await createInterceptedFixture(onStep);
-    const initialState = await readState(fixture);
-
-    let faultIndex = 0;
-    for (; ; faultIndex += 1) {
+  it.each(['failure', 'cancel'])('commits all or nothing after a %s at any step', (kind) =>
+    sweepFaults('error', async (fault) => {
       const controller = new AbortController();
-      let stepIndex = 0;
-      onStep.mockImplementation(() => stepIndex++ === faultIndex && interruptExport(controller));
-      const handover = await runExport({ ...fixture.job, signal: controller.signal }).catch(
-        () => null,
-      );
-      onStep.mockReset();
-      if (handover || stepIndex <= faultIndex) break;
-      expect(await readState(fixture)).toEqual(initialState);
-    }
+      const onFault = kind === 'cancel' ? () => controller.abort() : undefined;
+      const fixture = await createFaultyFixture(fault, onFault);
+      const initialState = await readState(fixture);
 
-    expect(faultIndex).toBeGreaterThan(25);
-    expect(await fixture.readLog()).toHaveLength(entryCount);
-  });
+      fixture.state.isArmed = true;
+      const [result] = await Promise.allSettled([
+        runExport({ ...fixture.job, signal: controller.signal }),
+      ]);
+      fixture.state.isArmed = false;
+
+      if (result.status === 'rejected') {
+        expect(await readState(fixture)).toEqual(initialState);
+      } else {
+        expect(fault.stepIndex).toBeGreaterThan(25);
+        expect(await fixture.readLog()).toHaveLength(entryCount);
+      }
+      return fixture.state.hasFired;
+    }),
+  );
 
   it('deletes a file that was only partly written', async () => {
     const fixture = await createExportFixture([draft, ready]);

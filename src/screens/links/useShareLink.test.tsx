@@ -102,6 +102,17 @@ it.each([
   expect(fixture.services.crashReporter.reportError).not.toHaveBeenCalled();
 });
 
+it('reports a programming error instead of blaming the connection', async () => {
+  const fixture = await createLinkFixture();
+  const error = new ReferenceError('File is not defined');
+  fixture.services.uploader.uploadFile.mockRejectedValue(error);
+
+  await renderLinks(fixture, UPLOAD_STEPS);
+
+  expect(await screen.findByText(/share that, try again$/)).toBeOnTheScreen();
+  expect(fixture.services.crashReporter.reportError).toHaveBeenCalledWith(error);
+});
+
 it('refuses an oversized PDF with no request', async () => {
   const fixture = await createLinkFixture({ byteCount: 120_000_000 });
 
