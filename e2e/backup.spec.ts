@@ -51,7 +51,7 @@ test('a shared sheet that has since changed is added once, as a copy', async ({ 
 
   await expect(backup.getText('Nothing new in this file')).toBeVisible();
   await page.reload();
-  await expect(records.getRows()).toHaveText([/DB-03/, /DB-04/]);
+  await expect(records.getRows()).toHaveText([/DB-04/, /DB-03.*Restored copy of TS-/]);
 });
 
 test('a database with overwritten pages can be shared and then restored', async ({ page }) => {

@@ -45,7 +45,11 @@ export function injectFault(services: Services, fault: Fault, onFault = throwInj
   const { databaseFiles, fileSystem, sqlite } = services;
   const faultyServices: Services = {
     ...services,
-    databaseFiles: { ...databaseFiles, moveToDocuments: wrapStep(databaseFiles.moveToDocuments) },
+    databaseFiles: {
+      ...databaseFiles,
+      moveToDocuments: wrapStep(databaseFiles.moveToDocuments),
+      moveFromDocuments: wrapStep(databaseFiles.moveFromDocuments),
+    },
     fileSystem: {
       ...fileSystem,
       documents: wrapStore(fileSystem.documents),

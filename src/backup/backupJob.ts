@@ -12,7 +12,8 @@ export interface BackupJob {
   onProgress: (fraction: number) => void;
 }
 
-type FailureReason = 'foreign' | 'newer' | 'truncated' | 'corrupt' | 'insufficientSpace';
+type FailureReason =
+  'empty' | 'foreign' | 'newer' | 'truncated' | 'corrupt' | 'insufficientSpace' | 'tooLarge';
 
 /** A failure whose reason the user is told. */
 export class BackupError extends Error {

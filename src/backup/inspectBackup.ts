@@ -1,3 +1,4 @@
+import { summarizeSheet, type SheetSummary } from '../domain/sheetSummary';
 import type { Database } from '../storage/database';
 import { DIRECTORIES } from '../storage/storage';
 import { sumByteCounts } from './archive/archiveFormat';
@@ -5,7 +6,7 @@ import { openArchive, type Archive } from './archive/archiveReader';
 import { trackProgress, type BackupJob } from './backupJob';
 import { loadMergeContext, type MergePlan } from './merge/mergePlan';
 import { planSegment } from './merge/planSegment';
-import { readSegment } from './segmentReader';
+import { readSegment, type Segment } from './segmentReader';
 
 const ZERO_COUNTS = {
   newSheetCount: 0,
@@ -14,7 +15,7 @@ const ZERO_COUNTS = {
   photoCount: 0,
   pdfCount: 0,
   linkCount: 0,
-  conflictingRevisionCount: 0,
+  acknowledgementCount: 0,
   missingFileCount: 0,
   /** The size of the added files. */
   byteCount: 0,
@@ -26,7 +27,14 @@ export type RestoreCounts = typeof ZERO_COUNTS;
 export interface Inspection {
   archive: Archive;
   counts: RestoreCounts;
+  /** The file's sheets that are added as copies. */
+  differingSheets: SheetSummary[];
+  /** The file's sheets that are added without their Accept, Ready status or signatures. */
+  withdrawnSheets: SheetSummary[];
+  /** The servers of the added links. */
+  linkServerUrls: Set<string>;
   hasSettings: boolean;
+  hasInvalidSettings: boolean;
 }
 
 function addPlanCounts(counts: RestoreCounts, plan: MergePlan): void {
@@ -36,15 +44,24 @@ function addPlanCounts(counts: RestoreCounts, plan: MergePlan): void {
     ...listPaths(DIRECTORIES.handovers),
     ...plan.handovers.map((row) => row.filePath),
   ];
-  counts.newSheetCount += plan.sheets.length - plan.copyCount;
-  counts.copyCount += plan.copyCount;
+  counts.newSheetCount += plan.sheets.length - plan.differingSheets.length;
+  counts.copyCount += plan.differingSheets.length;
   counts.identicalSheetCount += plan.identicalSheetCount;
   counts.photoCount += listPaths(DIRECTORIES.photos).length;
   counts.pdfCount += new Set(pdfPaths).size;
   counts.linkCount += plan.links.length;
-  counts.conflictingRevisionCount += plan.conflictingRevisionCount;
+  counts.acknowledgementCount += plan.linkUpdates.length;
   counts.missingFileCount += plan.missingFileCount;
   counts.byteCount += sumByteCounts(plan.files.map((file) => file.entry));
+}
+
+function addSegment(inspection: Inspection, segment: Segment, plan: MergePlan): void {
+  addPlanCounts(inspection.counts, plan);
+  inspection.differingSheets.push(...plan.differingSheets.map(summarizeSheet));
+  inspection.withdrawnSheets.push(...plan.withdrawnSheets.map(summarizeSheet));
+  for (const link of plan.links) inspection.linkServerUrls.add(link.serverUrl);
+  inspection.hasSettings ||= segment.settings !== null;
+  inspection.hasInvalidSettings ||= segment.hasInvalidSettings;
 }
 
 /**
@@ -59,14 +76,21 @@ export async function inspectBackup(
   const { services } = job;
   const archive = await openArchive(services, cachePath);
   const addProgress = trackProgress(job, archive.byteCount);
-  const inspection = { archive, counts: { ...ZERO_COUNTS }, hasSettings: false };
+  const inspection: Inspection = {
+    archive,
+    counts: { ...ZERO_COUNTS },
+    differingSheets: [],
+    withdrawnSheets: [],
+    linkServerUrls: new Set(),
+    hasSettings: false,
+    hasInvalidSettings: false,
+  };
 
   await database.read(async (orm) => {
     const context = await loadMergeContext(services, orm, archive);
     for (const entry of archive.segments) {
       const segment = await readSegment(services.sqlite, archive, entry);
-      addPlanCounts(inspection.counts, await planSegment(context, segment));
-      inspection.hasSettings ||= segment.settings !== null;
+      addSegment(inspection, segment, await planSegment(context, segment));
       await addProgress(entry.byteCount);
     }
   });

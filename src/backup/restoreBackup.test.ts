@@ -82,13 +82,17 @@ describe('an identical sheet', () => {
     expect((await phone.readState()).handovers).toEqual(handovers);
   });
 
-  it('keeps its own PDF where the backup has another under the same revision number', async () => {
-    const phone = await createPhone(RECORDS);
-    const before = await phone.readState();
-    const backup = await createBackupOf({ sheets: [SHEET], handovers: [buildRevision(SHEET)] });
+  it('is copied if the backup has another PDF under the same revision number', async () => {
+    const phone = await createPhone({ sheets: [SHEET], handovers: [REVISION] });
+    const other = buildRevision(SHEET);
 
-    expect((await phone.restoreBytes(backup)).conflictingRevisionCount).toBe(1);
-    expect(await phone.readState()).toEqual(before);
+    await phone.restoreBytes(await createBackupOf({ sheets: [SHEET], handovers: [other] }));
+
+    const { handovers, copyOrigins } = await phone.readState();
+    expect(handovers).toMatchObject([
+      REVISION,
+      { sheetId: copyOrigins[0]!.sheetId, revision: 1, sha256: other.sha256 },
+    ]);
   });
 
   it('gets back the photo, revision and pack files that the phone lost', async () => {
@@ -108,13 +112,13 @@ describe('a sheet that differs', () => {
     const backup = await createBackupOf({ ...RECORDS, sheets: [{ ...SHEET, site: 'Plant C' }] });
     await phone.restoreBytes(backup);
     const state = await phone.readState();
-    return { phone, backup, state, copy: state.sheets[1]! };
+    return { phone, backup, state, copy: state.sheets[0]! };
   }
 
   it('is kept beside a copy with a new id and number', async () => {
     const { state, copy } = await restoreDifferingSheet();
 
-    expect(state.sheets).toEqual([SHEET, expect.objectContaining({ site: 'Plant C' })]);
+    expect(state.sheets).toEqual([expect.objectContaining({ site: 'Plant C' }), SHEET]);
     expect(copy.id).not.toBe(SHEET.id);
     expect(copy.number).not.toBe(SHEET.number);
     expect(copy.number).toMatch(/^TS-270108-\w{4}$/);

@@ -1,19 +1,22 @@
+import { eq } from 'drizzle-orm';
+
 import type { Link } from '../domain/link';
 import { createTimestamp } from '../domain/time';
 import { throwIfCancelled } from '../export/exportJob';
-import { SERVER_CONNECTION_SECRET } from '../services/secretStore/secretStore';
 import { deleteFiles, listReferencedPaths } from '../storage/deletion';
 import { insertLink } from '../storage/linkRepository';
 import { handovers } from '../storage/schema/handovers';
+import { links as linkTable } from '../storage/schema/links';
 import { restoredCopies } from '../storage/schema/restoredCopies';
 import { loadSettings, saveSettings } from '../storage/settingsRepository';
-import { saveSheet } from '../storage/sheetRepository';
+import { promoteSheet, saveSheet } from '../storage/sheetRepository';
 import type { Storage } from '../storage/storage';
 import { trackProgress, verifyFreeSpace, type AddProgress, type BackupJob } from './backupJob';
 import { createIncomingPath } from './cacheFiles';
 import type { Inspection } from './inspectBackup';
-import { loadMergeContext, planMissingFile } from './merge/mergePlan';
+import { loadMergeContext } from './merge/mergePlan';
 import type { MergeContext, MergePlan, PlannedFile } from './merge/mergePlan';
+import { planMissingFile } from './merge/planFiles';
 import { planSegment } from './merge/planSegment';
 import { readSegment } from './segmentReader';
 import type { HandoverRow } from './validation/handoverSchema';
@@ -40,6 +43,8 @@ async function extractFile(context: RestoreContext, { entry, path }: PlannedFile
       await context.addProgress(chunk.length);
     }),
   );
+  // The only existing files that a plan names are damaged PDFs.
+  if (context.existingPaths.has(path)) await context.storage.documents.deleteFile(path);
   context.writtenPaths.push(path);
   await context.storage.documents.importFile(await cache.getUri(cachePath), path);
 }
@@ -50,10 +55,7 @@ async function restoreSettings(
   restored: PortableSettings,
 ): Promise<void> {
   const saved = await loadSettings(context.orm);
-  // The phone's upload key must never be sent to a server that a backup names.
-  const hasUploadKey =
-    (await context.services.secretStore.getSecret(SERVER_CONNECTION_SECRET)) !== null;
-  const serverUrl = hasUploadKey ? saved.serverUrl : (saved.serverUrl ?? restored.serverUrl);
+  const serverUrl = saved.serverUrl ?? restored.serverUrl;
   await saveSettings(context.orm, saved, { ...saved, ...restored, serverUrl });
 
   const { logoPath } = restored.company;
@@ -72,6 +74,10 @@ async function mergeSegments(context: RestoreContext, includesSettings: boolean)
     for (const file of plan.files) await extractFile(context, file);
     for (const sheet of plan.sheets) await saveSheet(orm, null, sheet);
     for (const origin of plan.copyOrigins) await orm.insert(restoredCopies).values(origin);
+    for (const sheetId of plan.promotedSheetIds) await promoteSheet(orm, sheetId);
+    for (const { id, ...state } of plan.linkUpdates) {
+      await orm.update(linkTable).set(state).where(eq(linkTable.id, id));
+    }
     handoverRows.push(...plan.handovers);
     links.push(...plan.links);
     await context.addProgress(entry.byteCount);

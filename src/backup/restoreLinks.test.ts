@@ -1,4 +1,5 @@
-import { createPhone } from '../../test/backupFixture';
+import { buildLink, buildRevision, createBackupOf, createPhone } from '../../test/backupFixture';
+import { buildSheet } from '../../test/builders';
 import { ACKNOWLEDGEMENT, createLinkFixture } from '../../test/linkFixture';
 import { revokeLink } from '../api/linkOperations';
 import { ALL_LINKS, listLinks } from '../storage/linkRepository';
@@ -39,6 +40,43 @@ it('keeps a link with its handover when that gets a new id', async () => {
 
   expect(await phone.readLinks({ sheetId: source.sheet.id })).toMatchObject([{ id }]);
 });
+
+it('restores the acknowledgement of a revision whose number the phone also issued', async () => {
+  const source = await createLinkFixture();
+  await source.addLink({ status: 'changesRequested', acknowledgement: ACKNOWLEDGEMENT });
+  const phone = await createPhone({
+    sheets: [source.sheet],
+    handovers: [buildRevision(source.sheet)],
+  });
+
+  await phone.restoreBytes(await source.createBackup());
+
+  expect((await phone.readState()).links).toMatchObject([{ acknowledgement: ACKNOWLEDGEMENT }]);
+});
+
+it.each([
+  ['awaiting', 'changesRequested'],
+  ['revoked', 'revoked'],
+] as const)(
+  'gives a stored %s link the acknowledgement, with status %s',
+  async (status, expected) => {
+    const sheet = buildSheet();
+    const revision = buildRevision(sheet);
+    const records = { sheets: [sheet], handovers: [revision] };
+    const link = buildLink(revision, {
+      status: 'changesRequested',
+      acknowledgement: ACKNOWLEDGEMENT,
+    });
+    const phone = await createPhone({
+      ...records,
+      links: [{ ...link, status, acknowledgement: null }],
+    });
+
+    await phone.restoreBytes(await createBackupOf({ ...records, links: [link] }));
+
+    expect((await phone.readState()).links).toEqual([{ ...link, status: expected }]);
+  },
+);
 
 it('does not bring back a link that was revoked after the backup', async () => {
   const phone = await createLinkFixture();

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Link } from '../domain/link';
 import type { Sheet } from '../domain/sheet';
 import type { SqlConnection, Sqlite } from '../services/sqlite/sqlite';
-import { createOrm } from '../storage/database';
+import { createOrm, type Orm } from '../storage/database';
 import { migrateDatabase, NewerDatabaseError } from '../storage/migrate';
 import { handovers } from '../storage/schema/handovers';
 import { links } from '../storage/schema/links';
@@ -11,7 +11,7 @@ import { restoredCopies } from '../storage/schema/restoredCopies';
 import { settings } from '../storage/schema/settings';
 import { loadSettings } from '../storage/settingsRepository';
 import { loadSheets } from '../storage/sheetRepository';
-import { collectBytes, type Archive, type ArchiveEntry } from './archive/archiveReader';
+import { readEntry, type Archive, type ArchiveEntry } from './archive/archiveReader';
 import { BackupError } from './backupJob';
 import { handoverRowSchema, type HandoverRow } from './validation/handoverSchema';
 import { linkSchema } from './validation/linkSchema';
@@ -36,7 +36,18 @@ export interface Segment {
   copyOrigins: CopyOrigin[];
   handovers: HandoverRow[];
   links: Link[];
+  /** Null if the segment has none, or invalid ones. */
   settings: PortableSettings | null;
+  hasInvalidSettings: boolean;
+}
+
+/** Returns null for invalid settings, which must not prevent the restore of the sheets. */
+async function parseSettings(orm: Orm): Promise<PortableSettings | null> {
+  try {
+    return portableSettingsSchema.parse(await loadSettings(orm));
+  } catch {
+    return null;
+  }
 }
 
 async function readRecords(connection: SqlConnection): Promise<Segment> {
@@ -50,12 +61,14 @@ async function readRecords(connection: SqlConnection): Promise<Segment> {
 
   const orm = createOrm(connection);
   const hasSettings = (await orm.$count(settings)) > 0;
+  const parsedSettings = hasSettings ? await parseSettings(orm) : null;
   return {
     sheets: (await loadSheets(orm)).map(parseSheet),
     copyOrigins: z.array(copyOriginSchema).parse(await orm.select().from(restoredCopies)),
     handovers: z.array(handoverRowSchema).parse(await orm.select().from(handovers)),
     links: z.array(linkSchema).parse(await orm.select().from(links)),
-    settings: hasSettings ? portableSettingsSchema.parse(await loadSettings(orm)) : null,
+    settings: parsedSettings,
+    hasInvalidSettings: hasSettings && parsedSettings === null,
   };
 }
 
@@ -65,8 +78,7 @@ export async function readSegment(
   archive: Archive,
   entry: ArchiveEntry,
 ): Promise<Segment> {
-  const bytes = await collectBytes(entry.byteCount, (append) => archive.streamEntry(entry, append));
-  const connection = await sqlite.openMemoryConnection(bytes);
+  const connection = await sqlite.openMemoryConnection(await readEntry(archive, entry));
   try {
     return await readRecords(connection);
   } catch (error) {

@@ -82,13 +82,31 @@ it('refuses to fill the disk', async () => {
   await expect(phone.createBackup()).rejects.toMatchObject({ reason: 'insufficientSpace' });
 });
 
-it('is deleted with the other shared files', async () => {
+it('outlives the other shared files', async () => {
+  const { job, storage, services } = await createPhone();
+  const { file } = await writeFullBackup(job, storage);
+
+  await deleteSharedFiles(services.fileSystem);
+
+  expect(await services.fileSystem.cache.hasFile(file.cachePath)).toBe(true);
+});
+
+it('outlives a later file of selected sheets', async () => {
+  const phone = await createPhone({ sheets: [SHEET] });
+  const { file } = await writeFullBackup(phone.job, phone.storage);
+
+  await phone.createSheetFile([SHEET.id]);
+
+  expect(await phone.services.fileSystem.cache.hasFile(file.cachePath)).toBe(true);
+});
+
+it('is deleted by the next backup', async () => {
   const phone = await createPhone();
+  const { file } = await writeFullBackup(phone.job, phone.storage);
+
   await phone.createBackup();
 
-  await deleteSharedFiles(phone.services.fileSystem);
-
-  expect(phone.services.fileSystem.listAllFiles()).toEqual([]);
+  expect(await phone.services.fileSystem.cache.hasFile(file.cachePath)).toBe(false);
 });
 
 describe('a file of selected sheets', () => {
@@ -119,7 +137,7 @@ describe('a file of selected sheets', () => {
   it('does not name the sheet that a restored copy came from', async () => {
     const phone = await createPhone({ sheets: [SHEET] });
     await phone.restoreBytes(await createBackupOf({ sheets: [{ ...SHEET, site: 'Plant C' }] }));
-    const [, copy] = (await phone.readState()).sheets;
+    const [copy] = (await phone.readState()).sheets;
 
     expect(findTexts(await phone.createSheetFile([copy!.id]), [SHEET.id])).toEqual([]);
   });

@@ -10,7 +10,7 @@ import type { Storage } from '../storage/storage';
 import { sumByteCounts } from './archive/archiveFormat';
 import { writeArchive, type ArchiveWriter } from './archive/archiveWriter';
 import { trackProgress, verifyFreeSpace, type BackupJob } from './backupJob';
-import { prepareOutgoingFile } from './cacheFiles';
+import { prepareOutgoingFile, type OutgoingKind } from './cacheFiles';
 import { buildSegment, copyPacksAndSettings, copyPrivateRows, copySheets } from './segmentWriter';
 import type { CopyRecords } from './segmentWriter';
 
@@ -52,13 +52,14 @@ async function addFiles(
 async function writeSegments(
   job: BackupJob,
   { database, documents }: Storage,
-  title: string,
+  kind: OutgoingKind,
   segmentSources: CopyRecords[],
 ): Promise<WrittenBackup> {
   const { services } = job;
   const now = createTimestamp();
+  const title = t(`backup.fileName.${kind}`);
   const fileName = createFileName([title, getCalendarDate(now), getClockTime(now)], 'megohm');
-  const file = await prepareOutgoingFile(services, fileName);
+  const file = await prepareOutgoingFile(services, kind, fileName);
   const addProgress = trackProgress(job, segmentSources.length, 0, SEGMENT_PROGRESS);
   let missingFileCount = 0;
 
@@ -92,7 +93,7 @@ export async function writeFullBackup(job: BackupJob, storage: Storage): Promise
     await copySheets(source, target, sheetIds);
     await copyPrivateRows(source, target, sheetIds);
   });
-  return writeSegments(job, storage, t('backup.fileName.full'), [...sources, copyPacksAndSettings]);
+  return writeSegments(job, storage, 'backup', [...sources, copyPacksAndSettings]);
 }
 
 /** Writes the sheets of `selectedIds`, with their photos and revisions, and nothing else. */
@@ -108,5 +109,5 @@ export async function writeSheetFile(
       (source, target) =>
         copySheets(source, target, sheetIds),
   );
-  return writeSegments(job, storage, t('backup.fileName.selection'), sources);
+  return writeSegments(job, storage, 'selection', sources);
 }

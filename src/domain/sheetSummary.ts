@@ -2,6 +2,13 @@ import { isIncomplete } from './readiness';
 import { countResults, type ResultCounts } from './readingResult';
 import type { Sheet } from './sheet';
 import { normalizeForSearch } from './text';
+import type { Timestamp } from './time';
+
+/** The version of a sheet that a restore added as a copy. */
+export interface CopySource {
+  number: string;
+  updatedAt: Timestamp;
+}
 
 /** What a list shows of a sheet, without its readings, defects or photos. */
 export interface SheetSummary extends Pick<
@@ -19,6 +26,8 @@ export interface SheetSummary extends Pick<
   circuitCount: number;
   resultCounts: ResultCounts;
   isIncomplete: boolean;
+  /** Set by `listSheets` for a restored copy. */
+  copySource?: CopySource;
 }
 
 export function summarizeSheet(sheet: Sheet): SheetSummary {

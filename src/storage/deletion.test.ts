@@ -23,8 +23,8 @@ it('leaves no text in the database file after deleting all data', async () => {
 
   await deleteAllRecords(storage);
 
-  await services.databaseFiles.copyToCache(DATABASE_FILE_NAME, 'raw.db');
-  const bytes = Buffer.from(await services.fileSystem.cache.readBytes('raw.db'));
+  await services.databaseFiles.copyToCache(DATABASE_FILE_NAME, 'raw');
+  const bytes = Buffer.from(await services.fileSystem.cache.readBytes('raw/megohm.db'));
   expect(bytes.includes('Plant B')).toBe(false);
 });
 

@@ -19,6 +19,15 @@ async function launchStorage(services: TestServices) {
   return storage;
 }
 
+/** Returns the bytes, as text, of the app's database and of each one in the recovery directory. */
+async function readDatabaseTexts({ databaseFiles, fileSystem }: TestServices) {
+  await databaseFiles.copyToCache('megohm.db', 'current');
+  const paths = fileSystem.listAllFiles().filter((path) => path.endsWith('/megohm.db'));
+  return paths.map((path) =>
+    Buffer.from(fileSystem.readFile(`file:///${path}`)).toString('latin1'),
+  );
+}
+
 it('refuses every launch while photos exist and the database does not', async () => {
   const services = createTestServices();
   await services.fileSystem.documents.writeBytes('photos/a.jpg', new Uint8Array(1));
@@ -54,6 +63,7 @@ it('loses no file if the app is killed at any step of the move', () =>
 
     const fileNames = services.fileSystem.listAllFiles().map((path) => path.split('/').at(-1));
     expect(fileNames).toEqual(expect.arrayContaining(['a.jpg', 'a.pdf']));
+    expect(await readDatabaseTexts(services)).toContainEqual(expect.stringContaining(SHEET.id));
     return injected.state.hasFired;
   }));
 

@@ -2,10 +2,17 @@ import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import type { Orm } from './database';
 import { settings as settingsTable } from './schema/settings';
 
+/** Defaults fill what an earlier version did not store, also within `limits` and `company`. */
 export async function loadSettings(orm: Orm): Promise<Settings> {
   const rows = await orm.select().from(settingsTable);
   const entries = rows.map(({ key, value }): [string, unknown] => [key, JSON.parse(value)]);
-  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(entries) };
+  const stored: Partial<Settings> = Object.fromEntries(entries);
+  return {
+    ...DEFAULT_SETTINGS,
+    ...stored,
+    limits: { ...DEFAULT_SETTINGS.limits, ...stored.limits },
+    company: { ...DEFAULT_SETTINGS.company, ...stored.company },
+  };
 }
 
 /** Writes the settings that differ from `saved`. */

@@ -1,9 +1,11 @@
-import { and, count, desc, eq, lt, max, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, lt, max, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import type { SheetStatus } from '../domain/sheet';
 import type { SheetSummary } from '../domain/sheetSummary';
 import { normalizeForSearch } from '../domain/text';
 import type { Orm } from './database';
+import { buildSourceNumberCondition, COPY_SOURCE_COLUMNS } from './restoredCopyRepository';
+import { restoredCopies } from './schema/restoredCopies';
 import { sheets } from './schema/sheets';
 
 const PAGE_SIZE = 20;
@@ -42,7 +44,9 @@ function buildCondition({ search, status }: SheetFilter): SQL | undefined {
   const words = normalizeForSearch(search).split(' ').filter(Boolean);
   return and(
     status === 'all' ? undefined : eq(sheets.status, status),
-    ...words.map((word) => sql`instr(${sheets.searchText}, ${word}) > 0`),
+    ...words.map((word) =>
+      or(sql`instr(${sheets.searchText}, ${word}) > 0`, buildSourceNumberCondition(word)),
+    ),
   );
 }
 
@@ -53,13 +57,20 @@ export async function listSheets(
   cursor: number | null,
 ): Promise<SheetPage> {
   const rows = await orm
-    .select({ summary: SUMMARY_COLUMNS, cursor: sheets.changeSequence })
+    .select({
+      summary: SUMMARY_COLUMNS,
+      copySource: COPY_SOURCE_COLUMNS,
+      cursor: sheets.changeSequence,
+    })
     .from(sheets)
+    .leftJoin(restoredCopies, eq(restoredCopies.sheetId, sheets.id))
     .where(and(buildCondition(filter), cursor ? lt(sheets.changeSequence, cursor) : undefined))
     .orderBy(desc(sheets.changeSequence))
     .limit(PAGE_SIZE);
   return {
-    summaries: rows.map((row) => row.summary),
+    summaries: rows.map(({ summary, copySource }) =>
+      copySource ? { ...summary, copySource } : summary,
+    ),
     nextCursor: rows[PAGE_SIZE - 1]?.cursor ?? null,
   };
 }

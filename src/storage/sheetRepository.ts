@@ -1,4 +1,4 @@
-import { getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import type { Sheet } from '../domain/sheet';
 import { buildSearchText, summarizeSheet } from '../domain/sheetSummary';
@@ -8,6 +8,8 @@ import { sheets } from './schema/sheets';
 
 const { circuitCount, resultCounts, isIncomplete, searchText, changeSequence, ...FIELD_COLUMNS } =
   getTableColumns(sheets);
+
+const NEXT_CHANGE_SEQUENCE = sql`(select coalesce(max(change_sequence), 0) + 1 from ${sheets})`;
 
 /** Returns those of `sheetIds` that exist, or every sheet, the least recently changed first. */
 export async function loadSheets(orm: Orm, sheetIds?: string[]): Promise<Sheet[]> {
@@ -50,11 +52,19 @@ export async function saveSheet(orm: Orm, saved: Sheet | null, sheet: Sheet): Pr
     ...fields,
     ...summarizeSheet(sheet),
     searchText: buildSearchText(sheet),
-    changeSequence: sql`(select coalesce(max(change_sequence), 0) + 1 from ${sheets})`,
+    changeSequence: NEXT_CHANGE_SEQUENCE,
   };
   await orm
     .insert(sheets)
     .values({ id, ...values })
     .onConflictDoUpdate({ target: sheets.id, set: values });
   await saveCollections(orm, saved, sheet);
+}
+
+/** Moves a sheet to the top of the list without changing it. */
+export async function promoteSheet(orm: Orm, sheetId: string): Promise<void> {
+  await orm
+    .update(sheets)
+    .set({ changeSequence: NEXT_CHANGE_SEQUENCE })
+    .where(eq(sheets.id, sheetId));
 }

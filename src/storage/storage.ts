@@ -19,10 +19,10 @@ export interface Storage {
   newFilePaths: ReadonlySet<string>;
 }
 
-/** Returns the path of every file in `DIRECTORIES`. */
-export async function listDocumentFiles(documents: FileStore): Promise<string[]> {
+/** Returns the path of every file in `DIRECTORIES`, or in those under the path `prefix`. */
+export async function listDocumentFiles(documents: FileStore, prefix = ''): Promise<string[]> {
   const directories = Object.values(DIRECTORIES);
-  return (await Promise.all(directories.map((name) => documents.listFiles(name)))).flat();
+  return (await Promise.all(directories.map((name) => documents.listFiles(prefix + name)))).flat();
 }
 
 /** SQLite finds a corrupt page only when a statement reaches it, and then `onCorruption` is called. */

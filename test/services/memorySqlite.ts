@@ -1,8 +1,8 @@
 import initSqlJs, { type Database } from 'sql.js';
 
 import type { DatabaseFiles } from '../../src/services/databaseFiles/databaseFiles';
-import type { FileSystem } from '../../src/services/fileSystem/fileSystem';
 import type { SqlConnection, Sqlite } from '../../src/services/sqlite/sqlite';
+import type { MemoryFileSystem } from './memoryFileSystem';
 
 function createConnection(database: Database): SqlConnection {
   let isOpen = true;
@@ -55,14 +55,27 @@ export function createMemorySqlite(databases = new Map<string, Database>()): Sql
 /** Gives the files of the `databases` that `createMemorySqlite` was given. */
 export function createMemoryDatabaseFiles(
   databases: Map<string, Database>,
-  { cache, documents }: FileSystem,
+  { cache, documents, listAllFiles }: MemoryFileSystem,
 ): DatabaseFiles {
   const readDatabase = (fileName: string) => databases.get(fileName)!.export();
   return {
-    copyToCache: (fileName, cachePath) => cache.writeBytes(cachePath, readDatabase(fileName)),
+    copyToCache: (fileName, directory) =>
+      cache.writeBytes(`${directory}/${fileName}`, readDatabase(fileName)),
     async moveToDocuments(fileName, directory) {
       await documents.writeBytes(`${directory}/${fileName}`, readDatabase(fileName));
       databases.delete(fileName);
+    },
+    async moveFromDocuments(fileName, directory) {
+      const path = `${directory}/${fileName}`;
+      if (!(await documents.hasFile(path))) return;
+      if (databases.has(fileName)) throw new Error(`Database already exists: ${fileName}`);
+      const sqlJs = await initSqlJs();
+      databases.set(fileName, new sqlJs.Database(await documents.readBytes(path)));
+      await documents.deleteFile(path);
+    },
+    async listDirectories(parent) {
+      const pattern = new RegExp(`^documents/(${parent}/[^/]+)/`);
+      return [...new Set(listAllFiles().flatMap((path) => pattern.exec(path)?.[1] ?? []))];
     },
   };
 }

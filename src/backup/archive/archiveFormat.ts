@@ -8,13 +8,13 @@ import { timestampSchema } from '../validation/valueSchemas';
  */
 
 export const FORMAT_VERSION = 1;
-const CHUNK_BYTE_COUNT = 1024 * 1024;
+export const CHUNK_BYTE_COUNT = 1024 * 1024;
 
 export const HEADER = `MEGOHM BACKUP ${String(FORMAT_VERSION).padStart(3, '0')}\n`;
 export const HEADER_PATTERN = /^MEGOHM BACKUP (\d{3})\n$/;
 
 export const TRAILER_BYTE_COUNT = 81;
-export const TRAILER_PATTERN = /^\n(\d{10}) ([0-9a-f]{64}) END\n$/;
+export const TRAILER_PATTERN = /\n(\d{10}) ([0-9a-f]{64}) END\n/;
 
 export function formatTrailer(manifestByteCount: number, manifestSha256: string): string {
   return `\n${String(manifestByteCount).padStart(10, '0')} ${manifestSha256} END\n`;

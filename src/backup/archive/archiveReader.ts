@@ -5,7 +5,7 @@ import { BackupError } from '../backupJob';
 import * as format from './archiveFormat';
 import type { ByteRange, ManifestEntry } from './archiveFormat';
 
-/** Bounds what is read into memory whole: the manifest and each segment. */
+/** Bounds what is read into memory whole: the manifest, a segment, or a PDF under repair. */
 const MAX_BUFFER_BYTE_COUNT = 256 * 1024 * 1024;
 
 export type ArchiveEntry = ManifestEntry & ByteRange;
@@ -21,7 +21,7 @@ export interface Archive {
 }
 
 /** Joins the chunks that `writeContents` appends. */
-export async function collectBytes(
+async function collectBytes(
   byteCount: number,
   writeContents: (append: AppendBytes) => Promise<void>,
 ): Promise<Uint8Array> {
@@ -37,6 +37,10 @@ export async function collectBytes(
   return bytes;
 }
 
+export function readEntry(archive: Archive, entry: ArchiveEntry): Promise<Uint8Array> {
+  return collectBytes(entry.byteCount, (append) => archive.streamEntry(entry, append));
+}
+
 async function verifyHeader(cache: FileStore, path: string): Promise<void> {
   const header = new TextDecoder().decode(await cache.readRange(path, 0, format.HEADER.length));
   const version = Number(format.HEADER_PATTERN.exec(header)?.[1]);
@@ -45,6 +49,13 @@ async function verifyHeader(cache: FileStore, path: string): Promise<void> {
   }
   // A file that ends within the header is truncated, which the missing trailer shows.
   if (!format.HEADER.startsWith(header)) throw new BackupError('foreign', 'Unknown header');
+}
+
+/** True if a trailer is within the last chunk of a file that does not end with one. */
+async function hasTrailingBytes(cache: FileStore, path: string, size: number): Promise<boolean> {
+  const offset = Math.max(0, size - format.CHUNK_BYTE_COUNT);
+  const tail = await cache.readRange(path, offset, size - offset);
+  return format.TRAILER_PATTERN.test(new TextDecoder().decode(tail));
 }
 
 async function readManifestBytes(
@@ -56,7 +67,10 @@ async function readManifestBytes(
   const trailerOffset = Math.max(0, size - format.TRAILER_BYTE_COUNT);
   const trailer = await cache.readRange(path, trailerOffset, format.TRAILER_BYTE_COUNT);
   const match = format.TRAILER_PATTERN.exec(new TextDecoder().decode(trailer));
-  if (!match) throw new BackupError('truncated', 'The trailer is missing');
+  if (!match) {
+    const reason = (await hasTrailingBytes(cache, path, size)) ? 'corrupt' : 'truncated';
+    throw new BackupError(reason, 'The file does not end with a trailer');
+  }
 
   const byteCount = Number(match[1]);
   const offset = trailerOffset - byteCount;
@@ -83,8 +97,9 @@ function parseManifest(bytes: Uint8Array): { createdAt: Timestamp; entries: Mani
 /** Reads the manifest of the file at `cachePath`. Throws `BackupError` if the file is invalid. */
 export async function openArchive(services: Services, cachePath: string): Promise<Archive> {
   const { cache } = services.fileSystem;
-  await verifyHeader(cache, cachePath);
   const size = (await cache.getFileByteCount(cachePath)) ?? 0;
+  if (size === 0) throw new BackupError('empty', 'The file has 0 bytes');
+  await verifyHeader(cache, cachePath);
   const manifestBytes = await readManifestBytes(services, cachePath, size);
   const { createdAt, entries } = parseManifest(manifestBytes);
 

@@ -1,65 +1,31 @@
-import { eq } from 'drizzle-orm';
+import dayjs from 'dayjs';
 
-import type { Handover } from '../../domain/handover';
 import { findRow } from '../../domain/rows';
 import type { Sheet } from '../../domain/sheet';
 import { createSheetNumber } from '../../domain/sheetNumber';
 import { getCalendarDate } from '../../domain/time';
-import { listRevisions } from '../../storage/handoverRepository';
-import { handovers } from '../../storage/schema/handovers';
-import { links } from '../../storage/schema/links';
-import { loadSheet, loadSheets } from '../../storage/sheetRepository';
+import { loadSheets } from '../../storage/sheetRepository';
 import type { Segment } from '../segmentReader';
-import type { HandoverRow } from '../validation/handoverSchema';
-import { createEmptyPlan, planMissingFile, planNewFile } from './mergePlan';
-import type { MergeContext, MergePlan } from './mergePlan';
+import { findMatchingSheet, type IncomingSheet } from './findMatchingSheet';
+import { createEmptyPlan, type MergeContext, type MergePlan } from './mergePlan';
+import { planMissingFile, planNewFile } from './planFiles';
+import { planLinks, planPacks, planRevisions } from './planHandovers';
 import { hashSheetContent, withdrawUnearnedApprovals } from './restoredSheet';
 
-function planNewHandover(context: MergeContext, plan: MergePlan, handover: HandoverRow): void {
-  const isIdTaken = context.handoverIds.has(handover.id);
-  const id = isIdTaken ? context.services.cryptography.createId() : handover.id;
-  plan.handoverIdsBySourceId.set(handover.id, id);
-  plan.handovers.push({ ...handover, id, filePath: planNewFile(context, plan, handover.filePath) });
-}
-
-function planIdenticalHandover(
+function planNewSheet(
   context: MergeContext,
   plan: MergePlan,
-  handover: HandoverRow,
-  stored: Handover,
-): void {
-  plan.handoverIdsBySourceId.set(handover.id, stored.id);
-  planMissingFile(context, plan, handover.filePath, stored.filePath);
-}
-
-/** Adds to the sheet with `sheetId` those of `revisions` whose number it has not issued. */
-function planRevisions(
-  context: MergeContext,
-  plan: MergePlan,
-  sheetId: string,
-  revisions: HandoverRow[],
-  storedRevisions: Handover[],
-): void {
-  for (const revision of revisions) {
-    const stored = storedRevisions.find((candidate) => candidate.revision === revision.revision);
-    if (!stored) {
-      const sheets = revision.sheets.map((issued) => ({ ...issued, id: sheetId }));
-      planNewHandover(context, plan, { ...revision, sheetId, sheets });
-    } else if (stored.sha256 === revision.sha256) {
-      planIdenticalHandover(context, plan, revision, stored);
-    } else {
-      plan.conflictingRevisionCount += 1;
-    }
-  }
-}
-
-function planNewSheet(context: MergeContext, plan: MergePlan, sheet: Sheet): string {
+  sheet: Sheet,
+  { id, number }: Pick<Sheet, 'id' | 'number'> = sheet,
+): string {
+  const corrected = withdrawUnearnedApprovals(sheet);
+  if (corrected !== sheet) plan.withdrawnSheets.push(sheet);
   const photos = sheet.photos.map((photo) => ({
     ...photo,
     fileUri: planNewFile(context, plan, photo.fileUri),
   }));
-  plan.sheets.push({ ...withdrawUnearnedApprovals(sheet), photos });
-  return sheet.id;
+  plan.sheets.push({ ...corrected, id, number, photos });
+  return id;
 }
 
 function planIdenticalSheet(
@@ -76,27 +42,15 @@ function planIdenticalSheet(
   return stored.id;
 }
 
-/** Returns the id under which the phone will hold `sheet`. `stored` is its sheet of the same id. */
-async function planSheet(
+function planCopy(
   context: MergeContext,
   plan: MergePlan,
-  sheet: Sheet,
-  stored: Sheet | undefined,
-): Promise<string> {
-  const { cryptography } = context.services;
-  const contentHash = await hashSheetContent(cryptography, sheet);
-  if (stored && (await hashSheetContent(cryptography, stored)) === contentHash) {
-    return planIdenticalSheet(context, plan, sheet, stored);
-  }
-  const earlierCopyId = context.copyIdsByContentHash.get(contentHash);
-  if (earlierCopyId !== undefined) {
-    return planIdenticalSheet(context, plan, sheet, await loadSheet(context.orm, earlierCopyId));
-  }
-  if (!stored) return planNewSheet(context, plan, sheet);
-
-  const id = cryptography.createId();
+  { sheet, contentHash }: IncomingSheet,
+  stored: Sheet,
+): string {
+  const id = context.services.cryptography.createId();
   const number = createSheetNumber(id, getCalendarDate(sheet.createdAt));
-  plan.copyCount += 1;
+  plan.differingSheets.push(sheet);
   plan.copyOrigins.push({
     sheetId: id,
     sourceSheetId: sheet.id,
@@ -104,38 +58,36 @@ async function planSheet(
     sourceNumber: sheet.number,
     sourceUpdatedAt: sheet.updatedAt,
   });
-  return planNewSheet(context, plan, { ...sheet, id, number });
+  if (!dayjs(sheet.updatedAt).isAfter(stored.updatedAt)) plan.promotedSheetIds.push(stored.id);
+  return planNewSheet(context, plan, sheet, { id, number });
 }
 
-async function planPacks(context: MergeContext, plan: MergePlan, segment: Segment): Promise<void> {
-  for (const pack of segment.handovers.filter(({ sheetId }) => sheetId === null)) {
-    const [stored] = await context.orm.select().from(handovers).where(eq(handovers.id, pack.id));
-    if (!stored) planNewHandover(context, plan, pack);
-    else if (stored.sha256 === pack.sha256) planIdenticalHandover(context, plan, pack, stored);
-  }
-}
-
-/** A link that the phone already has keeps its stored state. */
-async function planLinks({ orm }: MergeContext, plan: MergePlan, segment: Segment): Promise<void> {
-  for (const link of segment.links) {
-    const handoverId = plan.handoverIdsBySourceId.get(link.handoverId);
-    const isStored = (await orm.$count(links, eq(links.id, link.id))) > 0;
-    if (handoverId !== undefined && !isStored) plan.links.push({ ...link, handoverId });
-  }
+/** Returns the id under which the phone will hold `incoming`. */
+async function planSheet(
+  context: MergeContext,
+  plan: MergePlan,
+  incoming: IncomingSheet,
+  storedSheets: Sheet[],
+): Promise<string> {
+  const { sheet } = incoming;
+  const match = await findMatchingSheet(context, incoming, storedSheets);
+  if (match) return planIdenticalSheet(context, plan, sheet, match);
+  const stored = findRow(storedSheets, sheet.id);
+  return stored ? planCopy(context, plan, incoming, stored) : planNewSheet(context, plan, sheet);
 }
 
 /** Decides what `segment` adds to the phone. It writes nothing. */
 export async function planSegment(context: MergeContext, segment: Segment): Promise<MergePlan> {
-  const { orm } = context;
   const plan = createEmptyPlan();
   const sheetIds = segment.sheets.map((sheet) => sheet.id);
-  const storedSheets = await loadSheets(orm, sheetIds);
+  const storedSheets = await loadSheets(context.orm, sheetIds);
 
   for (const sheet of segment.sheets) {
-    const targetId = await planSheet(context, plan, sheet, findRow(storedSheets, sheet.id));
+    const contentHash = await hashSheetContent(context.services.cryptography, sheet);
     const revisions = segment.handovers.filter(({ sheetId }) => sheetId === sheet.id);
-    if (revisions.length === 0) continue;
-    planRevisions(context, plan, targetId, revisions, await listRevisions(orm, targetId));
+    const incoming = { sheet, contentHash, revisions };
+    const targetId = await planSheet(context, plan, incoming, storedSheets);
+    await planRevisions(context, plan, targetId, revisions);
   }
   await planPacks(context, plan, segment);
   await planLinks(context, plan, segment);

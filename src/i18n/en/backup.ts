@@ -1,5 +1,10 @@
 export const backup = {
-  fileName: { full: 'Megohm backup', selection: 'Megohm sheets' },
+  fileName: { backup: 'Megohm backup', selection: 'Megohm sheets', recovery: 'Megohm records' },
+  copy: {
+    title: 'Restored copy',
+    titleWithNumber: 'Restored copy of {{number}}',
+    lastEdit: 'As last edited {{time}}',
+  },
   stillRunning: 'Wait for this to finish, or tap Cancel.',
   create: {
     lastBackup: 'Last backup',
@@ -43,21 +48,36 @@ export const backup = {
       photoCount: 'Photos',
       pdfCount: 'Issued PDFs',
       linkCount: 'Shared links',
+      acknowledgementCount: 'Replies to links',
       identicalSheetCount: 'Sheets already here',
     },
     countHints: {
-      copyCount: 'Both are kept. The one from the file gets a new number.',
+      copyCount: 'Added as copies',
       identicalSheetCount: 'Skipped',
     },
     missingFileCount_one: '1 photo or PDF was already missing when this file was made.',
     missingFileCount_other:
       '{{count}} photos or PDFs were already missing when this file was made.',
-    conflictingRevisionCount_one:
-      '1 issued PDF is left out, because this phone issued a different PDF under the same revision number.',
-    conflictingRevisionCount_other:
-      '{{count}} issued PDFs are left out, because this phone issued different PDFs under the same revision numbers.',
+    differing: {
+      title: 'Both versions are kept',
+      message: 'The one from the file gets a new number and is marked as a restored copy.',
+    },
+    withdrawn: {
+      title: 'Sign-off is withdrawn',
+      message:
+        'An Accept, a Ready status or a signature is removed where the sheet’s entries don’t support it. Check and sign again after restoring.',
+    },
+    moreSheets: 'and {{total}} more',
+    invalidSettings: 'The settings in this file can’t be read, so only its records are restored.',
+    linkServers:
+      'The shared links belong to {{servers}}, which Megohm contacts to check for replies.',
   },
   failure: {
+    empty: {
+      title: 'This file is empty',
+      message:
+        'If it is in cloud storage or an email, download it to this phone first. Nothing was changed.',
+    },
     foreign: {
       title: "This isn't a Megohm backup",
       message: 'Choose a file whose name ends in .megohm. Nothing was changed.',
@@ -77,6 +97,10 @@ export const backup = {
     insufficientSpace: {
       title: 'Not enough free storage',
       message: 'Free up some space on this phone, then try again. Nothing was changed.',
+    },
+    tooLarge: {
+      title: 'Too much for one file',
+      message: 'The most that can be shared this way is 4 GB. Everything stays on this phone.',
     },
     unknown: 'Nothing was lost. Check that the phone has free storage, then try again.',
   },
@@ -116,7 +140,10 @@ export const backup = {
     restoreMessage:
       'The records, photos and PDFs now on this phone are set aside first. They are kept, but the app no longer shows them.',
     share: 'Share the records file',
-    shareHint: 'To keep a copy, or have it repaired',
+    shareHint: 'A copy to keep, without photos or PDFs. It is not a backup.',
+    shareSetAside: 'Share records set aside',
+    setAsideMessage:
+      'The records set aside can be shared as one ZIP file. Its photos and PDFs open on any computer, but Megohm can’t restore from it.',
     startEmpty: 'Start again with no sheets',
     startEmptyHint: 'If you have no backup',
     confirmStartEmpty: 'Start again with no sheets?',

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createBackupOf, mockPickedFile, type Records } from '../../../test/backupFixture';
 import { buildPhoto, buildSheet } from '../../../test/builders';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import type { TestServices } from '../../../test/services/createTestServices';
+import { createTestServices, type TestServices } from '../../../test/services/createTestServices';
 
 const SHEET = buildSheet();
 
@@ -20,6 +20,29 @@ async function pickBackup(services: TestServices, records: Records) {
   await pressButton('Restore');
   await screen.findByText(/^File made/);
 }
+
+it('deletes at launch the backup that an earlier launch shared', async () => {
+  const services = createTestServices();
+  await services.fileSystem.cache.writeBytes('outgoing/backup/a/old.megohm', new Uint8Array(1));
+
+  await renderApp({ services });
+
+  expect(services.fileSystem.listAllFiles()).toEqual([]);
+});
+
+it('shares the records that were set aside', async () => {
+  const services = createTestServices();
+  await services.fileSystem.documents.writeBytes('recovery/a/megohm.db', new Uint8Array(1));
+  await openBackupScreen({ services });
+
+  await pressButton('Share records set aside');
+
+  await waitFor(() =>
+    expect(services.sharing.shareFile.mock.calls).toMatchObject([
+      [{ cachePath: expect.stringMatching(/\/Megohm-records\.zip$/) }],
+    ]),
+  );
+});
 
 describe('Back up', () => {
   it('shares one file and records the time', async () => {
@@ -129,6 +152,7 @@ describe('Restore', () => {
 
   it.each([
     ["This isn't a Megohm backup", (bytes: Buffer) => bytes.fill('x', 0, 6)],
+    ['This file is empty', (bytes: Buffer) => bytes.subarray(0, 0)],
     ['This file is incomplete', (bytes: Buffer) => bytes.subarray(0, 5000)],
     ['This file is damaged', (bytes: Buffer) => bytes.fill('x', 5000, 5010)],
     ['This file is from a newer version of Megohm', (bytes: Buffer) => bytes.fill('9', 14, 17)],

@@ -2,14 +2,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { RestoreCounts as Counts } from '../../backup/inspectBackup';
-import { Notice } from '../../components/Notice';
 import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { FigureRow } from './FigureRow';
 
-const ADDITIONS = ['newSheetCount', 'copyCount', 'photoCount', 'pdfCount', 'linkCount'] as const;
+const ADDITIONS = [
+  'newSheetCount',
+  'copyCount',
+  'photoCount',
+  'pdfCount',
+  'linkCount',
+  'acknowledgementCount',
+] as const;
 const ROWS = [...ADDITIONS, 'identicalSheetCount'] as const;
-const WARNINGS = ['missingFileCount', 'conflictingRevisionCount'] as const;
 
 const HINTS: Partial<Record<keyof Counts, string>> = {
   copyCount: t('backup.restore.countHints.copyCount'),
@@ -23,26 +28,17 @@ export function hasAdditions(counts: Counts): boolean {
 export function RestoreCounts({ counts }: { counts: Counts }): ReactNode {
   const styles = useStyles();
   return (
-    <>
-      <View style={styles.table}>
-        {ROWS.filter((key) => key === 'newSheetCount' || counts[key] > 0).map((key) => (
-          <View key={key} style={styles.row}>
-            <FigureRow
-              label={t(`backup.restore.counts.${key}`)}
-              hint={HINTS[key]}
-              value={String(counts[key])}
-            />
-          </View>
-        ))}
-      </View>
-      {WARNINGS.filter((key) => counts[key] > 0).map((key) => (
-        <Notice
-          key={key}
-          tone="warning"
-          message={t(`backup.restore.${key}`, { count: counts[key] })}
-        />
+    <View style={styles.table}>
+      {ROWS.filter((key) => key === 'newSheetCount' || counts[key] > 0).map((key) => (
+        <View key={key} style={styles.row}>
+          <FigureRow
+            label={t(`backup.restore.counts.${key}`)}
+            hint={HINTS[key]}
+            value={String(counts[key])}
+          />
+        </View>
       ))}
-    </>
+    </View>
   );
 }
 

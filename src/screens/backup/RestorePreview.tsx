@@ -9,20 +9,29 @@ import { t } from '../../i18n';
 import { formatTimestamp } from '../../i18n/formatValues';
 import { CardHeading } from './CardHeading';
 import { hasAdditions, RestoreCounts } from './RestoreCounts';
+import { RestoreNotices } from './RestoreNotices';
 import { TaskControls } from './TaskControls';
 import type { RestoreFlow } from './useRestoreFlow';
 
 interface RestorePreviewProps {
   flow: RestoreFlow;
   inspection: Inspection;
+  includesSettingsByDefault?: boolean;
   onDone: () => void;
 }
 
 /** Shows what a valid file will add and asks to go ahead, and then shows what it added. */
-export function RestorePreview({ flow, inspection, onDone }: RestorePreviewProps): ReactNode {
+export function RestorePreview({
+  flow,
+  inspection,
+  includesSettingsByDefault = false,
+  onDone,
+}: RestorePreviewProps): ReactNode {
   const { restoreTask } = flow;
   const { archive, counts, hasSettings } = inspection;
-  const [includesSettings, setIncludesSettings] = useState(false);
+  const [includesSettings, setIncludesSettings] = useState(
+    hasSettings && includesSettingsByDefault,
+  );
   const addsRecords = hasAdditions(counts);
   const subtitle = t('backup.restore.madeAt', { time: formatTimestamp(archive.createdAt) });
 
@@ -36,6 +45,7 @@ export function RestorePreview({ flow, inspection, onDone }: RestorePreviewProps
           subtitle={subtitle}
         />
         <RestoreCounts counts={counts} />
+        <RestoreNotices inspection={inspection} />
         {restoreTask.result.includesSettings && <Text>{t('backup.restore.settingsRestored')}</Text>}
         <Button label={t('common.done')} onPress={onDone} />
       </Card>
@@ -49,6 +59,7 @@ export function RestorePreview({ flow, inspection, onDone }: RestorePreviewProps
         subtitle={subtitle}
       />
       <RestoreCounts counts={counts} />
+      <RestoreNotices inspection={inspection} />
       <TaskControls
         task={restoreTask}
         progressLabel={t('backup.restore.progress')}

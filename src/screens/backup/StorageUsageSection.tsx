@@ -10,6 +10,7 @@ import { formatByteCount } from '../../i18n/formatByteCount';
 import { useStorage } from '../../providers/StorageProvider';
 import { measureStorageUsage, type StorageUsage } from '../../storage/storageUsage';
 import { FigureRow } from './FigureRow';
+import { RecoveryFilesCard } from './RecoveryFilesCard';
 
 const CATEGORIES = ['sheets', 'photos', 'pdfs', 'recovery'] as const;
 
@@ -41,6 +42,7 @@ export function StorageUsageSection(): ReactNode {
       {usage.isPending && <LoadingState />}
       {usage.isError && <Notice tone="warning" message={t('backup.usage.failed')} />}
       {usage.isSuccess && <UsageCard usage={usage.data} />}
+      {usage.isSuccess && usage.data.recovery > 0 && <RecoveryFilesCard />}
     </Section>
   );
 }

@@ -17,6 +17,7 @@ import { useEditorNavigation } from '../../navigation/routes';
 import { useEditorState, useSheet } from '../../providers/EditorProvider';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { CHROME_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
+import { RestoredCopyBanner } from './RestoredCopyBanner';
 import { SaveFailedBanner } from './SaveFailedBanner';
 
 export function EditorHeader(): ReactNode {
@@ -63,6 +64,7 @@ export function EditorHeader(): ReactNode {
         </Row>
       </Header>
       <SaveFailedBanner />
+      <RestoredCopyBanner />
     </>
   );
 }

@@ -19,7 +19,8 @@ import { t } from '../../i18n';
 import { formatResultCounts, formatSheetTitle } from '../../i18n/formatSheet';
 import { formatDate } from '../../i18n/formatValues';
 import { createThemedStyles } from '../../theme/themedStyles';
-import { SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { describeCopySource, RestoredCopyLabel } from '../backup/RestoredCopyLabel';
 
 /** An Accept on an incomplete sheet has not been earned, so it shows in grey as provisional. */
 function listOutcomeBadges({ isIncomplete, recommendation }: SheetSummary): Appearance[] {
@@ -35,6 +36,7 @@ function listOutcomeBadges({ isIncomplete, recommendation }: SheetSummary): Appe
 export function describeSheet(summary: SheetSummary): string {
   const parts = [
     formatSheetTitle(summary),
+    ...(summary.copySource ? describeCopySource(summary.copySource) : []),
     summary.site,
     summary.assetTag,
     formatDate(summary.testDate),
@@ -72,6 +74,9 @@ export function SheetCard({ summary, isSelected }: SheetCardProps): ReactNode {
           {joinParts([formatDate(summary.testDate), assetTag])}
         </Text>
       </Stack>
+      {summary.copySource && (
+        <RestoredCopyLabel source={summary.copySource} style={styles.copyLabel} />
+      )}
       <ResultBar counts={summary.resultCounts} />
       <Row wraps>
         <Text preset="secondary" color="neutral" style={styles.counts}>
@@ -93,6 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
   identity: { gap: 2 },
   heading: { alignItems: 'flex-start' },
   besideMenu: { paddingRight: SPACING.xl + SPACING.xs },
+  copyLabel: { borderRadius: RADIUS.card },
   counts: { flexGrow: 1, flexShrink: 1 },
   badges: { flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { shareDatabaseFile } from '../../backup/recovery';
+import { shareDatabaseFiles } from '../../backup/rawFileSharing';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -84,7 +84,7 @@ export function RecoveryOptions({ error, flow, onReopen }: RecoveryOptionsProps)
             icon="tray-arrow-up"
             title={t('backup.recovery.share')}
             subtitle={t('backup.recovery.shareHint')}
-            onPress={() => startAction(() => shareDatabaseFile(services))}
+            onPress={() => startAction(() => shareDatabaseFiles(services))}
           />
         )}
         <ListRow

@@ -68,14 +68,14 @@ it('opens the records on Try again once the cause is gone', async () => {
   expect(await screen.findByRole('button', { name: /^DB-03/ })).toBeOnTheScreen();
 });
 
-it('shares the raw database file', async () => {
+it('shares the raw database file in a ZIP archive', async () => {
   const { fileSystem, sharing } = await launchAfterScript(CORRUPT_SHEETS);
 
   await pressButton('Share the records file');
 
   await waitFor(() => expect(sharing.shareFile).toHaveBeenCalledTimes(1));
   const bytes = await fileSystem.cache.readBytes(sharing.shareFile.mock.lastCall![0].cachePath);
-  expect(Buffer.from(bytes).toString('latin1')).toMatch(/^SQLite format 3.*Plant B/s);
+  expect(Buffer.from(bytes).toString('latin1')).toMatch(/^PK.*megohm\.dbSQLite format 3.*Plant B/s);
 });
 
 it('moves the damaged database and its files, and then restores', async () => {
@@ -90,6 +90,14 @@ it('moves the damaged database and its files, and then restores', async () => {
 
   expect(await screen.findByRole('button', { name: /^MSB-1/ })).toBeOnTheScreen();
   expect(listDocuments(services)).toEqual(RECOVERED_FILES);
+});
+
+it('includes the settings by default', async () => {
+  mockPickedFile(await launchAfterScript(CORRUPT_SHEETS), await createBackupOf({}));
+
+  await pressButton('Restore');
+
+  expect(await screen.findByRole('switch', { name: 'Also restore settings' })).toBeChecked();
 });
 
 it('moves nothing for an invalid backup', async () => {

@@ -20,7 +20,12 @@ export function RecoveryScreen({ error, onReopen }: RecoveryScreenProps): ReactN
   return (
     <Screen header={<Header title={t('common.appName')} isRounded />}>
       {inspection ? (
-        <RestorePreview flow={flow} inspection={inspection} onDone={() => void onReopen()} />
+        <RestorePreview
+          flow={flow}
+          inspection={inspection}
+          includesSettingsByDefault
+          onDone={() => void onReopen()}
+        />
       ) : (
         <RecoveryOptions error={error} flow={flow} onReopen={onReopen} />
       )}

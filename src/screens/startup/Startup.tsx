@@ -8,7 +8,7 @@ import { StorageProvider } from '../../providers/StorageProvider';
 import { FONT_ASSETS } from '../../theme/fonts';
 import { AppShell } from './AppShell';
 import { RecoveryScreen } from './RecoveryScreen';
-import { useFileCleanup } from './useFileCleanup';
+import { useFileCleanup, useOutgoingFileCleanup } from './useFileCleanup';
 import { useOpenStorage } from './useOpenStorage';
 
 void SplashScreen.preventAutoHideAsync();
@@ -19,6 +19,7 @@ export function Startup(): ReactNode {
   const { state, reopenStorage } = useOpenStorage();
   const isLoading = state.status === 'opening' || (!areFontsLoaded && !fontError);
 
+  useOutgoingFileCleanup();
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);

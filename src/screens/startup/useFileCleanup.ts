@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { deleteIncomingFiles } from '../../backup/cacheFiles';
+import { deleteIncomingFiles, deleteOutgoingFiles } from '../../backup/cacheFiles';
 import { deleteSharedFiles } from '../../export/sharedFiles';
 import { useServices } from '../../providers/ServicesProvider';
 import { useStorage } from '../../providers/StorageProvider';
@@ -22,4 +22,12 @@ export function useFileCleanup(): void {
     }, ORPHAN_SCAN_DELAY_MS);
     return () => clearTimeout(timer);
   }, [crashReporter, fileSystem, storage]);
+}
+
+/** Runs once a launch, not each time the database opens, as the recovery screen shares files too. */
+export function useOutgoingFileCleanup(): void {
+  const { crashReporter, fileSystem } = useServices();
+  useEffect(() => {
+    deleteOutgoingFiles(fileSystem).catch(crashReporter.reportError);
+  }, [crashReporter, fileSystem]);
 }
