@@ -75,6 +75,7 @@ footer {
   margin-top: auto;
   padding: 8px var(--gutter) 24px;
   text-align: center;
+  text-wrap: balance;
 }
 
 footer,

@@ -26,7 +26,7 @@ describe('a dropped database connection', () => {
 
     const page = await readPage(client.openLink(handover));
     expect(page.status).toBe(503);
-    expect(page.getTexts('h1')).toEqual(['This page isn’t available right now']);
+    expect(page.getTexts('h1')).toEqual(["This page isn't available right now"]);
   });
 
   it('fails an upload in progress, which can then be retried', async ({

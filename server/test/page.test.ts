@@ -41,7 +41,7 @@ describe("the recipient's page", () => {
     const pages = await Promise.all(links.map((link) => readPage(client.openLink(link))));
     expect(pages.flatMap((page) => page.getTexts('h1'))).toEqual([
       'Second',
-      'We can’t find this handover',
+      "We can't find this handover",
       'First',
       'Second',
     ]);

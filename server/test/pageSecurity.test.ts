@@ -73,7 +73,7 @@ describe('response headers', () => {
       const response = await client.send(path);
       expect(Object.fromEntries(response.headers)).toMatchObject(EXPECTED_HEADERS);
       expect(response.status).toBe(404);
-      expect((await readPage(response)).getTexts('h1')).toEqual(['We can’t find this handover']);
+      expect((await readPage(response)).getTexts('h1')).toEqual(["We can't find this handover"]);
     },
   );
 

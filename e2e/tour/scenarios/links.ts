@@ -55,7 +55,7 @@ export async function visitLinks(tour: TourPage) {
 
   await page.route(API_PATTERN, (route) => route.abort());
   await tour.tapButton('Check for replies');
-  await tour.inspectState('offline', /Links show their last known state/);
+  await tour.inspectState('offline', /There may be newer replies/);
   await tour.tapButton('Revoke');
   await tour.inspectDialog('revoke', 'Revoke link');
   await tour.inspectState('revoke-failed', /The link stays live/);

@@ -41,7 +41,7 @@ export async function visitReadings(tour: TourPage) {
   await tour.chooseOption('Record it as', 'Pass');
   await tour.fillField('Reason', 'Time-delayed RCD, within the maker’s figures');
   await tour.tapButton('Save override');
-  await tour.inspectState('overridden', /^Overridden\./);
+  await tour.inspectState('overridden', 'Overridden from Fail');
   await tour.tapButton('Close');
   await tour.inspectState('list-overridden', 'Overridden');
 }

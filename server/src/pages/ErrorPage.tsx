@@ -20,14 +20,14 @@ interface ErrorContent extends Appearance {
 }
 
 const NOT_FOUND_CONTENT: ErrorContent = {
-  label: 'We can’t find this handover',
+  label: "We can't find this handover",
   advice: 'Check that you have the whole link, or ask the sender to share it again.',
   icon: mdiFileSearchOutline,
   tone: 'primary',
 };
 
 const UNAVAILABLE_CONTENT: ErrorContent = {
-  label: 'This page isn’t available right now',
+  label: "This page isn't available right now",
   advice: 'The fault is at our end. Reload the page in a few minutes.',
   icon: mdiCloudAlertOutline,
   tone: 'warning',
@@ -62,7 +62,7 @@ const ERROR_CONTENTS: Partial<Record<ErrorCode, ErrorContent>> = {
     tone: 'warning',
   },
   invalid_request: {
-    label: 'We couldn’t read your response',
+    label: "We couldn't read your response",
     advice: 'Go back and send it again.',
     icon: mdiAlertCircleOutline,
     tone: 'warning',

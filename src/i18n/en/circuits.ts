@@ -33,7 +33,8 @@ export const circuits = {
   protection: {
     title: 'Protective device',
     prompt: 'Name the breaker to get its own limits',
-    sheetHint: 'Sets the earth loop and RCD limits of readings that belong to no circuit.',
+    sheetHint:
+      'Sets the earth loop and RCD limits for this sheet. Circuits you add have their own.',
     deviceType: 'Breaker curve',
     rating: 'Device rating',
     deviceName: 'Device, such as gG fuse',

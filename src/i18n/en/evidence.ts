@@ -38,11 +38,11 @@ export const evidence = {
     cameraDenied: {
       title: 'Camera access is off',
       message:
-        'Megohm needs the camera to take photos. Allow it in your phone’s settings, or choose a photo from your library.',
+        "Megohm needs the camera to take photos. Allow it in your phone's settings, or choose a photo from your library.",
     },
     libraryDenied: {
       title: 'Photo access is off',
-      message: 'Allow Megohm to use your photo library in your phone’s settings.',
+      message: "Allow Megohm to use your photo library in your phone's settings.",
     },
     lowStorage: {
       title: 'Storage almost full',

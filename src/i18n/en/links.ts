@@ -167,6 +167,6 @@ export const links = {
     action: 'Check for replies',
     checking: 'Checking for replies',
     done: 'Links checked at {{time}}',
-    failed: '{{reason}}. Links show their last known state.',
+    failed: '{{reason}}. There may be newer replies.',
   },
 } as const;

@@ -18,7 +18,7 @@ export const settings = {
     summary: 'Name, logo and licence for the PDF',
     hint: 'Printed on every PDF',
     name: 'Company name',
-    contactLine: 'Contact line',
+    contactLine: 'Phone, email or address',
     licenceNo: 'Licence number',
     licenceHint: 'The licence prints on sheets that name this technician.',
     technician: 'Technician',
@@ -32,7 +32,7 @@ export const settings = {
   instruments: {
     title: 'Test instruments',
     summary: 'Serial numbers and calibration',
-    hint: 'Tick the ones you use on a sheet’s Identity tab. Each sheet keeps its own copy, so changes here leave earlier sheets as they are.',
+    hint: "Tick the ones you use on a sheet's Identity tab. Each sheet keeps its own copy, so changes here leave earlier sheets as they are.",
     add: 'Add a make and model',
     model: 'Make and model',
     serialNo: 'Serial number',

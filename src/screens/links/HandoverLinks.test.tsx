@@ -39,7 +39,7 @@ it('shows the stored reply offline, and works out that the link expired', async 
 
   await renderLinks(fixture, ['Handover log']);
 
-  await screen.findByText("Can't reach the server. Links show their last known state.");
+  await screen.findByText("Can't reach the server. There may be newer replies.");
   expect(screen.getByText('Expired')).toBeOnTheScreen();
   expect(screen.getByText('Relabel the isolator')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();

@@ -28,7 +28,7 @@ export function AcknowledgementForm({ form }: { form: FormState }): JSX.Element 
       />
       <AuthorityNotice />
       <button class="button">Send acknowledgement</button>
-      <p class="secondary">The first acknowledgement is final and can’t be changed.</p>
+      <p class="secondary">The first acknowledgement is final and can't be changed.</p>
     </form>
   );
 }
