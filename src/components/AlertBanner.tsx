@@ -52,6 +52,11 @@ const useStyles = createThemedStyles((colors) => ({
     marginLeft: -SPACING.sm,
     marginRight: -SPACING.lg,
   },
-  action: { minHeight: SIZE.touchTarget, justifyContent: 'center', paddingRight: SPACING.lg },
+  action: {
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.lg,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -26,6 +26,7 @@ interface ButtonProps {
   trailingIcon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +38,7 @@ export function Button({
   trailingIcon,
   isDisabled = false,
   isBusy = false,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -57,7 +59,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={color} />}
-      <Text preset="strong" color={color} isCentered style={styles.label}>
+      <Text
+        preset="strong"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color={color} />}

@@ -86,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginVertical: SPACING.sm,
     marginLeft: SPACING.md,
     marginRight: SPACING.md,
-    minWidth: SPACING.xl,
+    minWidth: 22,
     textAlign: 'center',
   },
   selectedLabel: { color: colors.primary },

@@ -85,7 +85,7 @@ function ChoiceButton({ choice, isSelected, onPress }: ChoiceButtonProps): React
       ]}
     >
       {isRefused && <Icon name="lock-outline" size={18} color="neutral" />}
-      {isSelected && icon && <Icon name={icon} size={18} color={tone} />}
+      {isSelected && icon && <Icon name={icon} size={16} color={tone} />}
       <Text preset="label" color={isSelected ? tone : idleColor} isCentered style={styles.label}>
         {label}
       </Text>
@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: 3,
     padding: 2,
     borderWidth: 1.5,
     borderColor: colors.border,

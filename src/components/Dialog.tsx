@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
 import { t } from '../i18n';
@@ -33,26 +33,32 @@ export function Dialog({
   dismissLabel = t(actions.length > 0 ? 'common.cancel' : 'common.ok'),
   onClose,
 }: DialogProps): ReactNode {
+  // The buttons stay in view under a long message, and scroll only if they exceed this height.
+  const maxHeight = useWindowDimensions().height * 0.72;
   return (
     <Portal>
       <PaperDialog visible onDismiss={() => onClose(null)} style={styles.dialog}>
         <View role="alertdialog" aria-modal aria-label={title} style={styles.frame}>
-          <ScrollView contentContainerStyle={styles.content} bounces={false}>
+          <ScrollView contentContainerStyle={styles.content} bounces={false} tabIndex={0}>
             {icon && <IconDisc icon={icon} tone={tone} size={48} />}
             <Text preset="cardTitle" role="heading">
               {title}
             </Text>
             {message ? <Text color="neutral">{message}</Text> : null}
-            <View style={styles.actions}>
-              {actions.map(({ value, ...action }) => (
-                <Button key={value} {...action} onPress={() => onClose(value)} />
-              ))}
-              <Button
-                label={dismissLabel}
-                variant={actions.length > 0 ? 'text' : 'primary'}
-                onPress={() => onClose(null)}
-              />
-            </View>
+          </ScrollView>
+          <ScrollView
+            bounces={false}
+            style={[styles.actionList, { maxHeight }]}
+            contentContainerStyle={[styles.actions, actions.length > 0 && styles.withTextButton]}
+          >
+            {actions.map(({ value, ...action }) => (
+              <Button key={value} {...action} onPress={() => onClose(value)} />
+            ))}
+            <Button
+              label={dismissLabel}
+              variant={actions.length > 0 ? 'text' : 'primary'}
+              onPress={() => onClose(null)}
+            />
           </ScrollView>
         </View>
       </PaperDialog>
@@ -71,6 +77,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.header,
   },
   frame: { marginTop: 0, flexShrink: 1 },
-  content: { padding: SPACING.xl, paddingBottom: SPACING.lg, gap: SPACING.md },
-  actions: { marginTop: SPACING.sm, gap: SPACING.sm },
+  content: { padding: SPACING.xl, paddingBottom: 0, gap: SPACING.md },
+  actionList: { flexGrow: 0, flexShrink: 0 },
+  actions: { padding: SPACING.xl, paddingTop: SPACING.lg, gap: SPACING.sm },
+  withTextButton: { paddingBottom: SPACING.md },
 });

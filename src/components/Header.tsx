@@ -7,6 +7,7 @@ import { createThemedStyles } from '../theme/themedStyles';
 import { CHROME_FONT_SCALE, CONTENT_COLUMN, RADIUS, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsToastVisible } from './Toast';
 
 export interface HeaderProps extends PropsWithChildren {
   title: string;
@@ -30,6 +31,8 @@ export function Header({
 }: HeaderProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A toast leaves the back button's width uncovered, where a home title would show two letters.
+  const isTitleCovered = useIsToastVisible((isVisible) => isVisible && !onBack);
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: CHROME_FONT_SCALE };
   return (
     <View style={[styles.header, isRounded && styles.rounded, { paddingTop: insets.top }]}>
@@ -42,10 +45,13 @@ export function Header({
             onPress={onBack}
           />
         )}
-        <View style={[styles.titles, !onBack && styles.homeTitles]}>
+        <View
+          style={[styles.titles, !onBack && styles.homeTitles, isTitleCovered && styles.hidden]}
+        >
           <Text
             {...lineProps}
             preset={onBack ? 'cardTitle' : 'screenTitle'}
+            allowFontScaling={onBack !== undefined}
             color="onHeader"
             role="heading"
           >
@@ -74,7 +80,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
-  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1, paddingHorizontal: SPACING.xs, paddingVertical: 6 },
+  hidden: { opacity: 0 },
   homeTitles: { paddingLeft: SPACING.md },
   content: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

@@ -43,23 +43,38 @@ export function NumberTextField({
 }
 
 interface NumberFieldProps extends Omit<SharedProps, 'onBlur'> {
+  /** Shows at least two decimal places, except during an edit. */
+  isMoney?: boolean;
   value: number | null;
   onChange: (value: number | null) => void;
 }
 
 interface Draft {
   text: string;
+  isValid: boolean;
   /** What `text` was reported as. */
   value: number | null;
   /** The value before this edit began. */
   initialValue: number | null;
 }
 
+function formatValue(value: number | null, isMoney: boolean): string {
+  if (value === null) return '';
+  const text = formatDecimal(value);
+  const [integerDigits, fractionDigits = ''] = text.split('.');
+  return isMoney ? `${integerDigits}.${fractionDigits.padEnd(2, '0')}` : text;
+}
+
 /**
  * Reports each valid value as it is typed. Invalid text shows its cause and restores the value
  * from before the edit, so that "1,200" is not left stored as the 1.2 typed on the way to it.
  */
-export function NumberField({ value, onChange, ...props }: NumberFieldProps): ReactNode {
+export function NumberField({
+  value,
+  onChange,
+  isMoney = false,
+  ...props
+}: NumberFieldProps): ReactNode {
   const [lastDraft, setLastDraft] = useState<Draft | null>(null);
   // The draft lapses when the value changes elsewhere, or when its change was not applied.
   const draft = lastDraft?.value === value ? lastDraft : null;
@@ -68,26 +83,30 @@ export function NumberField({ value, onChange, ...props }: NumberFieldProps): Re
     const initialValue = draft ? draft.initialValue : value;
     const parsed = parseNumberField(text, { ...props.rules, unit: props.suffix });
     const nextValue = parsed.isValid ? parsed.value : initialValue;
-    setLastDraft({ text, value: nextValue, initialValue });
+    setLastDraft({ text, isValid: parsed.isValid, value: nextValue, initialValue });
     onChange(nextValue);
+  }
+
+  function handleBlur(): void {
+    if (draft) setLastDraft(isMoney && draft.isValid ? null : { ...draft, initialValue: value });
   }
 
   return (
     <NumberTextField
       {...props}
-      text={draft?.text ?? (value === null ? '' : formatDecimal(value))}
+      text={draft?.text ?? formatValue(value, isMoney)}
       errorNote={
         value === null
           ? t('common.notSavedBlank')
-          : t('common.notSavedValue', { value: formatDecimal(value) })
+          : t('common.notSavedValue', { value: formatValue(value, isMoney) })
       }
       onChange={handleChange}
-      onBlur={() => draft && setLastDraft({ ...draft, initialValue: value })}
+      onBlur={handleBlur}
     />
   );
 }
 
-interface AmountFieldProps extends Omit<SharedProps, 'onBlur'> {
+interface AmountFieldProps extends Omit<NumberFieldProps, 'onChange'> {
   value: number;
   onChange: (value: number) => void;
 }

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { t } from '../i18n';
-import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { CHROME_FONT_SCALE, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text, type ColorName } from './Text';
@@ -57,7 +57,12 @@ export function OverflowMenu({
             }}
           >
             <Icon name={item.icon} color={item.isDestructive ? 'fail' : 'neutral'} />
-            <Text color={item.isDestructive ? 'fail' : 'text'}>{item.label}</Text>
+            <Text
+              color={item.isDestructive ? 'fail' : 'text'}
+              maxFontSizeMultiplier={CHROME_FONT_SCALE}
+            >
+              {item.label}
+            </Text>
           </Touchable>
         ))}
     </Menu>

@@ -39,4 +39,7 @@ export function Text({
 }
 
 const presets = StyleSheet.create(TYPOGRAPHY);
-const styles = StyleSheet.create({ centered: { textAlign: 'center' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  fill: { flex: 1, minWidth: 0 },
+});

@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput as NativeTextInput, View, type TextInputProps } from 'react-native';
+import {
+  TextInput as NativeTextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { exceedsLength, MAX_TEXT_LENGTH, truncateToLength } from '../domain/text';
@@ -8,6 +13,9 @@ import { createThemedStyles } from '../theme/themedStyles';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
+
+/** Paper places the label at a fixed offset, so the field must make room as text scales. */
+const MAX_FONT_SCALE = 1.5;
 
 type InputProps = Pick<
   TextInputProps,
@@ -33,6 +41,7 @@ export interface TextFieldProps extends InputProps {
   lineCount?: number;
   /** For tags and reference numbers, which autocorrect would damage. */
   isCode?: boolean;
+  isRequired?: boolean;
 }
 
 /** Refuses text above `maxLength` with a message, where a native limit would cut it silently. */
@@ -46,6 +55,7 @@ export function TextField({
   maxLength = MAX_TEXT_LENGTH,
   lineCount = 3,
   isCode = false,
+  isRequired = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
@@ -54,6 +64,8 @@ export function TextField({
 
   const message = wasTooLong ? t('common.textTooLong', { maxLength }) : error;
   const hasError = message !== undefined;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const labelGap = Math.max(0, fontScale - 1) * SPACING.md;
 
   function handleChangeText(text: string): void {
     const isTooLong = exceedsLength(text, maxLength) && text.length >= value.length;
@@ -72,8 +84,10 @@ export function TextField({
     <View style={styles.field}>
       <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
         <TextInput
-          label={label}
+          label={isRequired ? `${label} *` : label}
           aria-label={label}
+          accessibilityHint={isRequired ? t('common.required') : undefined}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           // Paper restarts the label's animation whenever `value` changes, and needs to know only
           // whether there is text. The text itself goes straight to the native input.
           value={value === '' ? '' : 'filled'}
@@ -87,11 +101,12 @@ export function TextField({
           autoComplete="off"
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
           style={styles.input}
-          contentStyle={
+          contentStyle={[
+            { marginVertical: labelGap },
             inputProps.multiline && {
               minHeight: SIZE.field + (lineCount - 1) * TYPOGRAPHY.body.lineHeight,
-            }
-          }
+            },
+          ]}
           underlineStyle={styles.underline}
           {...inputProps}
         />

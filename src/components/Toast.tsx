@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
 import { t } from '../i18n';
 import { CONTENT_COLUMN, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
 
 const DURATION_MS = 3000;
 const UNDO_DURATION_MS = 5000;
+
+export const useIsToastVisible = create(() => false);
 
 export interface ToastContent {
   message: string;
@@ -21,6 +24,11 @@ export function Toast({
   onDismiss,
 }: ToastContent & { onDismiss: () => void }): ReactNode {
   const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    useIsToastVisible.setState(true);
+    return () => useIsToastVisible.setState(false);
+  }, []);
+
   return (
     <View style={[styles.anchor, { top }, !onUndo && styles.passive]}>
       <Snackbar

@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+import { CHROME_FONT_SCALE } from '../theme/tokens';
+
 const COMPACT_HEIGHT = 700;
 
-/** True on a short screen, where large elements shrink to leave room for the rest. */
+/** True on a screen that is short for its text size, where large elements shrink to leave room. */
 export function useIsCompact(): boolean {
-  return useWindowDimensions().height < COMPACT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / Math.min(fontScale, CHROME_FONT_SCALE) < COMPACT_HEIGHT;
 }

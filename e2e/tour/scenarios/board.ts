@@ -11,7 +11,8 @@ export async function visitBoard(tour: TourPage) {
   await tour.tapButton('Delete circuit');
   await tour.inspectDialog('delete-circuit');
 
-  await tour.tapButtons('Done', 'Add circuits');
+  await tour.tapButton('Done');
+  await tour.getButton('Add circuits').first().tap();
   await tour.inspectState('add-circuits', 'Number of circuits');
   await tour.chooseOption('Breaker curve', 'Other');
   await tour.chooseOption('Number of circuits', 'Other');

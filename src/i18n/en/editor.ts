@@ -31,6 +31,7 @@ export const editor = {
     equipment: 'Equipment',
     equipmentType: 'Equipment type',
     board: 'Board',
+    requiredHint: '* Required. An asset tag will do in place of the board.',
     circuit: 'Circuit',
     assetTag: 'Asset tag',
     rating: 'Rating',

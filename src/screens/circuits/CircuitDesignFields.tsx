@@ -37,6 +37,7 @@ export const CircuitDesignFields = memo(function CircuitDesignFields({
           <ChoiceGroup
             label={t('circuits.phases')}
             choices={PHASE_CHOICES}
+            minChoiceWidth={120}
             value={design.phaseCount}
             onChange={(phaseCount) => onChange({ phaseCount })}
           />

@@ -89,6 +89,7 @@ export function ProtectionFields({ protection, onChange }: ProtectionFieldsProps
               label={t('circuits.protection.sheetStandard')}
               showsLabel
               choices={STANDARD_CHOICES}
+              minChoiceWidth={120}
               value={sheet.standard}
               onChange={(standard) => updateFields({ standard })}
             />

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import type { Circuit } from '../../domain/circuit';
 import { hasValue, type Reading, type ReadingKind } from '../../domain/reading';
 import { joinParts } from '../../domain/text';
@@ -11,10 +12,11 @@ import { t } from '../../i18n';
 import { formatReadingName, formatReadingValue, getValueParts } from '../../i18n/formatReading';
 import { useEditorNavigation } from '../../navigation/routes';
 import { createThemedStyles, useColors } from '../../theme/themedStyles';
-import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { getReadingAppearance } from '../readings/readingAppearance';
 
-const NARROW_WIDTH = 360;
+/** Five cells need this window width at a font scale of 1. With less, they wrap after three. */
+const SINGLE_ROW_WIDTH = 310;
 
 interface ResultCellProps {
   kind: ReadingKind;
@@ -33,8 +35,8 @@ export const ResultCell = memo(function ResultCell({
   const colors = useColors();
   const navigation = useEditorNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const size = { flexBasis: SIZE.touchTarget * fontScale };
-  const isNarrow = width < NARROW_WIDTH;
+  const size = width / fontScale < SINGLE_ROW_WIDTH && styles.wrapped;
+  const isNarrow = useIsNarrow();
   const heading = t(`circuits.cell.${kind}`);
 
   if (!reading) {
@@ -70,11 +72,11 @@ export const ResultCell = memo(function ResultCell({
       <Text preset="caption" color={tone} numberOfLines={1}>
         {heading}
       </Text>
-      <View style={styles.value}>
+      <View style={[styles.value, { minHeight: TYPOGRAPHY.label.lineHeight * fontScale }]}>
         {tone !== 'neutral' && (
           <Icon
             name={isOverridden ? 'pencil' : appearance.icon}
-            size={isNarrow ? 11 : 13}
+            size={(isNarrow ? 11 : 13) * fontScale}
             color={tone}
           />
         )}
@@ -91,6 +93,7 @@ export const ResultCell = memo(function ResultCell({
 const useStyles = createThemedStyles((colors) => ({
   cell: {
     flexGrow: 1,
+    flexBasis: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
@@ -99,9 +102,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
     borderRadius: RADIUS.sm,
   },
+  wrapped: { flexBasis: '30%' },
   untested: { borderStyle: 'dashed', borderColor: colors.outline },
   value: {
-    minHeight: 20,
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',

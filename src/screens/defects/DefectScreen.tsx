@@ -20,6 +20,8 @@ const SEVERITY_CHOICES = SEVERITIES.map((value) => ({ value, ...SEVERITY_APPEARA
 const STATUS_CHOICES = DEFECT_STATUSES.map((value) => ({
   value,
   ...DEFECT_STATUS_APPEARANCE[value],
+  // A selected choice in grey would look disabled.
+  tone: value === 'open' ? ('primary' as const) : ('pass' as const),
 }));
 
 export function DefectScreen({ route }: EditorScreenProps<'Defect'>): ReactNode {

@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import type { Section } from '../../domain/sections';
 import { t } from '../../i18n';
 import { useOpenSection } from './useOpenSection';
 
-export function NextSectionButton({ section }: { section: Section }): ReactNode {
+interface NextSectionButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'style'> {
+  section: Section;
+}
+
+export function NextSectionButton({ section, ...props }: NextSectionButtonProps): ReactNode {
   const openSection = useOpenSection();
   return (
     <Button
@@ -13,6 +17,7 @@ export function NextSectionButton({ section }: { section: Section }): ReactNode 
       variant="tonal"
       trailingIcon="arrow-right"
       onPress={() => openSection(section)}
+      {...props}
     />
   );
 }

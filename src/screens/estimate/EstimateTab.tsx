@@ -32,6 +32,7 @@ export function EstimateTab(): ReactNode {
             <AmountField
               label={t('editor.estimate.rate')}
               suffix={currency}
+              isMoney
               value={sheet.labourRate}
               onChange={(labourRate) => updateFields({ labourRate })}
             />

@@ -56,6 +56,7 @@ export function PartList({ parts, currency }: { parts: Part[]; currency: string 
             <AmountField
               label={t('editor.estimate.unitCost')}
               suffix={currency}
+              isMoney
               value={part.unitCost}
               onChange={(unitCost) => savePart({ ...part, unitCost })}
             />

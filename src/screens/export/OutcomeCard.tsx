@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -25,8 +25,9 @@ interface CountProps {
 }
 
 function Count({ label, count, isProblem = false }: CountProps): ReactNode {
+  const isTextLarge = useWindowDimensions().fontScale > 1.15;
   return (
-    <View accessible>
+    <View accessible style={isTextLarge && { flexBasis: '48%' }}>
       <Text preset="figure" color={isProblem && count > 0 ? 'fail' : 'text'} isCentered>
         {count}
       </Text>
@@ -58,16 +59,18 @@ export function OutcomeCard({ sheet }: { sheet: Sheet }): ReactNode {
       <Row>
         <IconDisc icon={icon} tone={tone} />
         <View style={styles.titles}>
-          <Text preset="cardTitle" role="heading">
-            {label}
-          </Text>
+          <Row wraps style={styles.heading}>
+            <Text preset="cardTitle" role="heading">
+              {label}
+            </Text>
+            <Badge {...STATUS_APPEARANCE[sheet.status]} />
+          </Row>
           {subtitle && (
             <Text preset="secondary" color="neutral" numberOfLines={4}>
               {subtitle}
             </Text>
           )}
         </View>
-        <Badge {...STATUS_APPEARANCE[sheet.status]} />
       </Row>
       <Row wraps style={styles.counts}>
         <Count label={t('terms.result.pass')} count={pass} />
@@ -90,6 +93,7 @@ export function OutcomeCard({ sheet }: { sheet: Sheet }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   titles: { flex: 1, marginLeft: SPACING.xs },
+  heading: { justifyContent: 'space-between', rowGap: 2 },
   counts: {
     justifyContent: 'space-around',
     paddingTop: SPACING.md,

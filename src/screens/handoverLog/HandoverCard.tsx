@@ -7,6 +7,7 @@ import { IconDisc } from '../../components/IconDisc';
 import { Columns, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { LogEntry } from '../../domain/handover';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { joinParts } from '../../domain/text';
 import { formatSites } from '../../export/reportText';
 import { useShareHandover } from '../../hooks/useShareExports';
@@ -38,6 +39,7 @@ export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardPr
   const confirmSharing = useConfirmSharing(handover);
   const isSuperseded = handover.supersededSheets.length > 0;
   const sites = formatSites(handover);
+  const isNarrow = useIsNarrow();
   const sheet = handover.sheets.find(({ id }) => id === handover.sheetId);
   const reference = formatReference(handover);
   const issueLine = t('report.issued', { time: formatTimestamp(handover.issuedAt) });
@@ -50,7 +52,9 @@ export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardPr
   return (
     <Card role="group" aria-label={joinParts([handover.title, reference])}>
       <Row style={styles.heading}>
-        <IconDisc icon={sheet ? 'file-document-outline' : 'file-document-multiple-outline'} />
+        {!isNarrow && (
+          <IconDisc icon={sheet ? 'file-document-outline' : 'file-document-multiple-outline'} />
+        )}
         <View style={styles.titles}>
           <Text preset="cardTitle" numberOfLines={2}>
             {handover.title}
@@ -76,7 +80,7 @@ export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardPr
           {fileDetails}
         </Text>
       </View>
-      <Columns minWidth={150}>
+      <Columns minWidth={isNarrow ? 128 : 160}>
         <Button
           label={t('handover.card.shareAgain')}
           icon="share-variant-outline"

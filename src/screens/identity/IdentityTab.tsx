@@ -70,6 +70,7 @@ export function IdentityTab(): ReactNode {
         <Card>
           <SheetTextField
             field="site"
+            isRequired
             label={t('editor.identity.site')}
             error={getError('missingSite')}
           />
@@ -79,7 +80,7 @@ export function IdentityTab(): ReactNode {
       </Section>
 
       <View onLayout={(event) => recordTarget('missingBoard', event)}>
-        <Section title={t('editor.identity.equipment')}>
+        <Section title={t('editor.identity.equipment')} hint={t('editor.identity.requiredHint')}>
           <Card>
             <SelectField
               label={t('editor.identity.equipmentType')}
@@ -90,6 +91,7 @@ export function IdentityTab(): ReactNode {
             <Columns>
               <SheetTextField
                 field="board"
+                isRequired
                 label={t('editor.identity.board')}
                 error={getError('missingBoard')}
                 isCode

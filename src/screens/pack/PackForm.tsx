@@ -40,7 +40,7 @@ export function PackForm({ sheets }: { sheets: PackSheet[] }): ReactNode {
 
   function showPack(pack: Handover): void {
     setIssuedPack({ ...pack, supersededSheets: [] });
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function cancelSharing(): void {

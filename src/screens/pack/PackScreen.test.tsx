@@ -20,7 +20,7 @@ describe('Handover pack', () => {
     await renderPack();
 
     expect(screen.getByText('1 sheet is incomplete')).toBeOnTheScreen();
-    expect(screen.getByText('• DB-10')).toBeOnTheScreen();
+    expect(screen.getByText(/^TS-\S+ · DB-10$/)).toBeOnTheScreen();
   });
 
   it('warns when the sheets name different clients', async () => {

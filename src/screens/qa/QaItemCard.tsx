@@ -35,6 +35,7 @@ export const QaItemCard = memo(function QaItemCard({ item }: { item: QaItem }): 
       <ChoiceGroup
         label={item.text}
         choices={ANSWER_CHOICES}
+        minChoiceWidth={52}
         value={item.answer}
         onChange={setAnswer}
       />

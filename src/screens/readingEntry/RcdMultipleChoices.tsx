@@ -61,7 +61,7 @@ export function RcdMultipleChoices({ reading }: { reading: Reading }): ReactNode
     <ChoiceGroup
       label={t('readings.entry.testCurrent')}
       choices={CHOICES}
-      minChoiceWidth={56}
+      minChoiceWidth={36}
       value={reading.rcdMultiple}
       onChange={(multiple) => void chooseMultiple(multiple)}
     />

@@ -15,6 +15,9 @@ import { SIZE, SPACING } from '../../theme/tokens';
 import { useLogDefect } from './useLogDefect';
 import type { ReadingEntry } from './useReadingEntry';
 
+/** Three buttons fit one line at this scale. A second line would cover the value. */
+const MAX_FONT_SCALE = 1.15;
+
 interface ReadingActionsProps {
   reading: Reading;
   repeatableValue: string | undefined;
@@ -35,7 +38,11 @@ export function ReadingActions({
   const readingId = reading.id;
   const isEmpty = !hasValue(reading);
   const hasFailed = getResult(reading) === 'fail';
-  const buttonProps = { variant: 'tonal', style: styles.button } as const;
+  const buttonProps = {
+    variant: 'tonal',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    style: styles.button,
+  } as const;
 
   async function skipReading(): Promise<void> {
     const valueText = await showDialog({
@@ -61,7 +68,7 @@ export function ReadingActions({
       {/* It stays mounted between two readings, so that its double-tap lock holds. */}
       {repeatableValue !== undefined && (
         <Button
-          variant="tonal"
+          {...buttonProps}
           style={isEmpty ? styles.button : styles.hidden}
           label={t('readings.entry.repeat', { value: repeatableValue })}
           onPress={() => entry.setValueAndAdvance({ valueText: repeatableValue })}

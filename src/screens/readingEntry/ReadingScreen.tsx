@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -32,6 +33,12 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
   const [keyboardReadingId, setKeyboardReadingId] = useState<string | null>(null);
 
   const reading = findRow(sheet.readings, readingId);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // The value returns to view when it is edited, and when the next reading opens.
+  useEffect(() => {
+    if (isCompact) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isCompact, readingId, reading?.valueText]);
+
   if (!reading) return null;
   const retest = findRetest(sheet, readingId);
   if (retest) return <RetestedReading reading={reading} retest={retest} />;
@@ -73,6 +80,7 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
       }
       footer={footer}
       isFooterSticky={false}
+      scrollRef={scrollRef}
     >
       {!isCompact && conductorChips}
       <ValueCard reading={reading} entry={entry} usesKeyboard={keyboardReadingId === readingId} />

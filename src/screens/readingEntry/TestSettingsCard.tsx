@@ -6,6 +6,7 @@ import { ChoiceGroup, type Choice } from '../../components/ChoiceGroup';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompact } from '../../components/useIsCompact';
 import { TEST_VOLTAGES_V, UNIT_BY_KIND } from '../../domain/reading';
 import type { MeasuredKind, Reading } from '../../domain/reading';
 import { setTestVoltage } from '../../domain/readingEdits';
@@ -30,6 +31,7 @@ interface TestSettingsCardProps {
 export function TestSettingsCard({ reading, kind }: TestSettingsCardProps): ReactNode {
   const navigation = useEditorNavigation();
   const { editSheet } = useEditorActions();
+  const isCompact = useIsCompact();
   const readingId = reading.id;
   const limit = formatPassLimit(reading.passLimit, UNIT_BY_KIND[kind]);
   const basis = formatLimitBasis(reading);
@@ -49,7 +51,9 @@ export function TestSettingsCard({ reading, kind }: TestSettingsCardProps): Reac
   const hasChoices =
     reading.retestOfId === null && (kind === 'insulationResistance' || kind === 'rcdTrip');
   return (
-    <Card style={[styles.card, !hasChoices && styles.limitOnly]}>
+    <Card
+      style={[styles.card, hasChoices && (isCompact ? styles.choicesFirst : styles.limitFirst)]}
+    >
       <Touchable
         label={t('readings.entry.editLimit', { limit, basis })}
         disabled={!isLimitEditable}
@@ -80,8 +84,10 @@ export function TestSettingsCard({ reading, kind }: TestSettingsCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, gap: 0 },
-  limitOnly: { paddingBottom: 0 },
+  card: { paddingVertical: 0, gap: 0 },
+  limitFirst: { paddingBottom: SPACING.md },
+  // A short screen shows one row above the keypad, and the value's card already states the limit.
+  choicesFirst: { flexDirection: 'column-reverse', paddingTop: 10 },
   limit: {
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',

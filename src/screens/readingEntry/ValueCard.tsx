@@ -13,7 +13,7 @@ import { joinParts } from '../../domain/text';
 import { formatCircuitName, formatReadingValue, formatTestSetting } from '../../i18n/formatReading';
 import { useEditorState } from '../../providers/EditorProvider';
 import { useColors } from '../../theme/themedStyles';
-import { SPACING } from '../../theme/tokens';
+import { CHROME_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { getReadingAppearance } from '../readings/readingAppearance';
 import { describeVerdict } from './describeVerdict';
 import type { ReadingEntry } from './useReadingEntry';
@@ -49,11 +49,22 @@ export function ValueCard(props: ValueCardProps): ReactNode {
     <Card style={[styles.card, { borderColor: tone === 'neutral' ? colors.border : colors[tone] }]}>
       <Row style={styles.centered}>
         {circuit && (
-          <Text preset="strong" numberOfLines={1} style={styles.shrinking}>
+          <Text
+            preset="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={CHROME_FONT_SCALE}
+            style={styles.shrinking}
+          >
             {formatCircuitName(circuit)}
           </Text>
         )}
-        <Text preset="strong" color="primary" numberOfLines={1} style={styles.conductor}>
+        <Text
+          preset="strong"
+          color="primary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={CHROME_FONT_SCALE}
+          style={styles.conductor}
+        >
           {joinParts([reading.conductor, formatTestSetting(reading)])}
         </Text>
       </Row>
@@ -64,6 +75,7 @@ export function ValueCard(props: ValueCardProps): ReactNode {
           preset="secondary"
           color={tone === 'warning' ? 'warning' : 'neutral'}
           isCentered
+          maxFontSizeMultiplier={CHROME_FONT_SCALE}
           style={styles.shrinking}
         >
           {explanation}

@@ -32,7 +32,7 @@ export function ValueInput({ reading, entry, usesKeyboard = false }: ValueCardPr
 
   if (reading.kind === 'polarity') {
     return (
-      <Text preset="screenTitle" isCentered style={styles.polarity}>
+      <Text preset="screenTitle" isCentered allowFontScaling={false} style={styles.polarity}>
         {formatReadingValue(reading) || '–'}
       </Text>
     );

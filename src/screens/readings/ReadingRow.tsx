@@ -23,6 +23,11 @@ import { getReadingAppearance } from './readingAppearance';
 
 const SUPERSEDED: Appearance = { label: t('terms.superseded'), tone: 'neutral', icon: 'history' };
 
+/** Adds a word joiner, so that a conductor pair such as "L–E" stays on one line. */
+function preventBreakAfterDash(text: string): string {
+  return text.replaceAll('–', '–\u2060');
+}
+
 function describeTest(reading: Reading): string {
   if (reading.kind === 'polarity') return '';
   const limit = formatPassLimit(reading.passLimit, UNIT_BY_KIND[reading.kind]);
@@ -61,7 +66,7 @@ export const ReadingRow = memo(function ReadingRow({
     >
       <Row wraps>
         <Text preset="strong" numberOfLines={3} style={styles.title}>
-          {title}
+          {preventBreakAfterDash(title)}
         </Text>
         <Text
           preset="figure"

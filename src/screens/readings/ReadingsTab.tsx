@@ -12,6 +12,7 @@ import { useSheet } from '../../providers/EditorProvider';
 import { SPACING } from '../../theme/tokens';
 import { CircuitCard } from '../circuits/CircuitCard';
 import { useOpenSection } from '../editor/useOpenSection';
+import { BoardShortcuts } from './BoardShortcuts';
 import { buildListItems, type ListItem } from './listItems';
 import { ProgressCard } from './ProgressCard';
 import { ReadingRow } from './ReadingRow';
@@ -20,6 +21,7 @@ import { StandardTestsCard } from './StandardTestsCard';
 
 /** Two circuit cards beyond each edge of the screen. Each card has six controls to mount. */
 const DRAW_DISTANCE = 220;
+const LONG_BOARD_CIRCUIT_COUNT = 6;
 
 function renderItem({ item }: { item: ListItem }): ReactElement {
   switch (item.type) {
@@ -64,7 +66,14 @@ export function ReadingsTab(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          items.length === 0 ? <StandardTestsCard sheet={sheet} /> : <ProgressCard sheet={sheet} />
+          <>
+            {items.length === 0 ? (
+              <StandardTestsCard sheet={sheet} />
+            ) : (
+              <ProgressCard sheet={sheet} />
+            )}
+            {circuits.length >= LONG_BOARD_CIRCUIT_COUNT && <BoardShortcuts />}
+          </>
         }
         ListFooterComponent={<ReadingsActions sheet={sheet} />}
         ListFooterComponentStyle={styles.footer}

@@ -12,6 +12,7 @@ import {
   type Appearance,
 } from '../../components/stateAppearance';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { isAcceptance } from '../../domain/qa';
 import type { SheetSummary } from '../../domain/sheetSummary';
 import { joinParts } from '../../domain/text';
@@ -57,6 +58,8 @@ export function SheetCard({ summary, isSelected }: SheetCardProps): ReactNode {
   const styles = useStyles();
   const site = summary.site.trim();
   const assetTag = summary.assetTag.trim();
+  const isNarrow = useIsNarrow();
+  const statusBadge = <Badge {...STATUS_APPEARANCE[summary.status]} />;
   return (
     <Card style={[styles.card, isSelected && styles.selected]}>
       <Stack style={styles.identity}>
@@ -64,7 +67,7 @@ export function SheetCard({ summary, isSelected }: SheetCardProps): ReactNode {
           <Text preset="cardTitle" numberOfLines={2} fillsRow>
             {formatSheetTitle(summary)}
           </Text>
-          <Badge {...STATUS_APPEARANCE[summary.status]} />
+          {!isNarrow && statusBadge}
           {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
         </Row>
         <Text numberOfLines={1} color={site ? 'text' : 'neutral'}>
@@ -83,6 +86,7 @@ export function SheetCard({ summary, isSelected }: SheetCardProps): ReactNode {
           {formatResultCounts(summary.resultCounts)}
         </Text>
         <Row wraps style={styles.badges}>
+          {isNarrow && statusBadge}
           {listOutcomeBadges(summary).map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}

@@ -46,6 +46,7 @@ export function DefaultLimitsScreen(): ReactNode {
           <ChoiceGroup
             label={t('settings.limits.standard')}
             choices={STANDARD_CHOICES}
+            minChoiceWidth={120}
             value={standard}
             onChange={(chosen) => updateSettings({ standard: chosen })}
           />

@@ -97,6 +97,7 @@ function SignatureDetails({ signature }: { signature: Signature }): ReactNode {
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
+      icon: 'trash-can-outline',
       title: t('qa.signatures.confirmRemoval'),
       message: t('common.cannotUndo'),
       confirmLabel: t('common.remove'),

@@ -22,6 +22,7 @@ export function useDrawingGuard(hasUnsavedDrawing: boolean): void {
 
   usePreventRemove(hasUnsavedDrawing, ({ data }) => {
     void confirmAction({
+      icon: 'draw',
       title: t('qa.signatures.confirmDiscard'),
       confirmLabel: t('qa.signatures.discard'),
       isDestructive: true,
