@@ -1,19 +1,15 @@
-import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { DatePickerModal, enGB, registerTranslation } from 'react-native-paper-dates';
+import { Keyboard, View } from 'react-native';
 
 import type { CalendarDate } from '../domain/time';
 import { t } from '../i18n';
 import { formatDate } from '../i18n/formatValues';
 import { createThemedStyles } from '../theme/themedStyles';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { DatePicker } from './DatePicker';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const LOCALE = 'en-GB';
-registerTranslation(LOCALE, enGB);
 
 interface DateFieldProps {
   label: string;
@@ -26,14 +22,19 @@ export function DateField({ label, value, onChange }: DateFieldProps): ReactNode
   const [isOpen, setIsOpen] = useState(false);
   const text = value ? formatDate(value) : t('common.chooseDate');
 
-  function handleConfirm({ date }: { date: Date | undefined }): void {
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function selectDate(date: CalendarDate): void {
     setIsOpen(false);
-    if (date) onChange(dayjs(date).format('YYYY-MM-DD'));
+    onChange(date);
   }
 
   return (
     <View>
-      <Touchable label={`${label}, ${text}`} onPress={() => setIsOpen(true)} style={styles.box}>
+      <Touchable label={`${label}, ${text}`} onPress={openPicker} style={styles.box}>
         <View style={styles.text}>
           <Text preset="caption" color="neutral">
             {label}
@@ -43,15 +44,10 @@ export function DateField({ label, value, onChange }: DateFieldProps): ReactNode
         <Icon name="calendar-outline" color="neutral" />
       </Touchable>
       {isOpen && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={LOCALE}
-          label={label}
-          date={value ? dayjs(value).toDate() : undefined}
-          startWeekOnMonday
-          uppercase={false}
-          onConfirm={handleConfirm}
+        <DatePicker
+          title={label}
+          value={value}
+          onSelect={selectDate}
           onDismiss={() => setIsOpen(false)}
         />
       )}

@@ -14,8 +14,8 @@ export async function visitNewSheet(tour: TourPage) {
   await tour.inspectState('equipment-types', 'Motor circuit');
   await tour.getControl('radio', 'Motor circuit').tap();
   await tour.tapButton(/^Test date/);
-  await tour.inspectState('date-picker', tour.getButton('Close'));
-  await tour.tapButton('Close');
+  await tour.inspectState('date-picker', tour.getButton('Next month'));
+  await tour.tapButton('Cancel');
 
   await tour.openTab('Safety');
   await tour.inspectState('safety', 'Prove isolation');
