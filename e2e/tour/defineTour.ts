@@ -4,7 +4,7 @@ import { visitBoard } from './scenarios/board';
 import { visitDefects, visitPhotoFaults, visitPhotos } from './scenarios/evidence';
 import { visitCrash, visitFullDisk, visitReadFailure, visitSlowDisk } from './scenarios/faults';
 import { visitExport, visitPack } from './scenarios/handover';
-import { visitLinks, visitServerSettings } from './scenarios/links';
+import { visitLinks, visitServerSettings, visitSupersededLink } from './scenarios/links';
 import { visitLongSettings, visitLongSheet } from './scenarios/longText';
 import { visitNewSheet } from './scenarios/newSheet';
 import { visitQa } from './scenarios/qa';
@@ -19,6 +19,7 @@ const SCENARIOS = {
   'new-sheet': visitNewSheet,
   'long-sheet': visitLongSheet,
   links: visitLinks,
+  superseded: visitSupersededLink,
   records: visitRecords,
   board: visitBoard,
   defects: visitDefects,

@@ -10,6 +10,8 @@ import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 
+const MIN_HEIGHT_WITH_ICON = 500;
+
 export interface DialogContent<Value extends string = string> {
   title: string;
   message?: string;
@@ -33,14 +35,21 @@ export function Dialog({
   dismissLabel = t(actions.length > 0 ? 'common.cancel' : 'common.ok'),
   onClose,
 }: DialogProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_WITH_ICON;
   // The buttons stay in view under a long message, and scroll only if they exceed this height.
-  const maxHeight = useWindowDimensions().height * 0.72;
+  const maxHeight = height * 0.72;
   return (
     <Portal>
       <PaperDialog visible onDismiss={() => onClose(null)} style={styles.dialog}>
         <View role="alertdialog" aria-modal aria-label={title} style={styles.frame}>
-          <ScrollView contentContainerStyle={styles.content} bounces={false} tabIndex={0}>
-            {icon && <IconDisc icon={icon} tone={tone} size={48} />}
+          <ScrollView
+            contentContainerStyle={styles.content}
+            bounces={false}
+            persistentScrollbar
+            tabIndex={0}
+          >
+            {icon && hasRoomForIcon && <IconDisc icon={icon} tone={tone} size={48} />}
             <Text preset="cardTitle" role="heading">
               {title}
             </Text>

@@ -100,9 +100,9 @@ export function TextField({
           autoCapitalize={isCode ? 'characters' : 'sentences'}
           autoComplete="off"
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
-          style={styles.input}
+          style={[styles.input, { marginTop: labelGap / 2 }]}
           contentStyle={[
-            { marginVertical: labelGap },
+            { marginTop: labelGap },
             inputProps.multiline && {
               minHeight: SIZE.field + (lineCount - 1) * TYPOGRAPHY.body.lineHeight,
             },

@@ -13,6 +13,17 @@ export async function visitBackup(tour: TourPage) {
   await tour.inspectState('truncated-file', 'This file is incomplete');
   await backup.pickBackup(file);
   await tour.inspectState('nothing-new', 'Nothing new in this file');
+
+  await tour.tapButton('Back');
+  await tour.openSheet('DB-03', 'Identity');
+  await tour.fillField('Location', 'Level 2 switchroom');
+  await tour.tapButton('Back');
+  await backup.openFromRecords();
+  await backup.pickBackup(file);
+  await tour.inspectState('differing-sheet', 'Both versions are kept');
+  await tour.tapButtons('Add to this phone', 'Done');
+  await backup.returnToRecords();
+  await tour.inspectState('restored-copy', /^Restored copy/);
 }
 
 export async function visitRecovery(tour: TourPage) {
@@ -31,4 +42,7 @@ export async function visitRecovery(tour: TourPage) {
   await tour.inspectState('restore-preview', 'Ready to restore');
   await tour.tapButton('Add to this phone');
   await tour.inspectState('restored', 'Restore complete');
+  await tour.tapButtons('Done', 'I understand');
+  await backup.openFromRecords();
+  await tour.inspectState('set-aside', 'Share records set aside');
 }

@@ -27,13 +27,17 @@ export async function visitServerSettings(tour: TourPage) {
   await tour.inspectDialog('remove');
 }
 
+async function openConnectedExport(tour: TourPage) {
+  await tour.launchWithSamples();
+  await new LinksPage(tour.page).connectServer();
+  await tour.tapButton(/^MCC-1/);
+  await new ExportPage(tour.page).openFromEditor();
+}
+
 export async function visitLinks(tour: TourPage) {
   const { page } = tour;
   const links = new LinksPage(page);
-  await tour.launchWithSamples();
-  await links.connectServer();
-  await tour.tapButton(/^MCC-1/);
-  await new ExportPage(page).openFromEditor();
+  await openConnectedExport(tour);
 
   const releaseRequests = await blockRequests(page, '**/api/handovers');
   await tour.tapButton('Share as link');
@@ -62,4 +66,23 @@ export async function visitLinks(tour: TourPage) {
   await page.unroute(API_PATTERN);
   await tour.tapButtons('OK', 'Revoke', 'Revoke link');
   await tour.inspectState('revoked', 'Revoked');
+}
+
+export async function visitSupersededLink(tour: TourPage) {
+  const links = new LinksPage(tour.page);
+  const exportPage = new ExportPage(tour.page);
+  await openConnectedExport(tour);
+  await links.shareAsLink();
+  await tour.tapButton('Back');
+  await tour.openTab('Labels');
+  await tour.chooseOption('Label status', 'Missing');
+  await tour.tapButton('Edit as Draft');
+  await exportPage.openFromEditor();
+  await exportPage.createPdf();
+  await tour.inspectState('export', 'A link to revision 1 is still live');
+
+  await tour.tapButtons('Back', 'Back', 'Handover log');
+  await tour.inspectState('log', 'Superseded');
+  await tour.getButton('Share again').last().tap();
+  await tour.inspectDialog('share-again');
 }

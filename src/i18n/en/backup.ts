@@ -65,10 +65,10 @@ export const backup = {
     withdrawn: {
       title: 'Sign-off is withdrawn',
       message:
-        'An Accept, a Ready status or a signature is removed where the sheet’s entries don’t support it. Check and sign again after restoring.',
+        "An Accept, a Ready status or a signature is removed where the sheet's entries don't support it. Check and sign again after restoring.",
     },
     moreSheets: 'and {{total}} more',
-    invalidSettings: 'The settings in this file can’t be read, so only its records are restored.',
+    invalidSettings: "The settings in this file can't be read, so only its records are restored.",
     linkServers:
       'The shared links belong to {{servers}}, which Megohm contacts to check for replies.',
   },
@@ -143,7 +143,7 @@ export const backup = {
     shareHint: 'A copy to keep, without photos or PDFs. It is not a backup.',
     shareSetAside: 'Share records set aside',
     setAsideMessage:
-      'The records set aside can be shared as one ZIP file. Its photos and PDFs open on any computer, but Megohm can’t restore from it.',
+      "The records set aside can be shared as one ZIP file. Its photos and PDFs open on any computer, but Megohm can't restore from it.",
     startEmpty: 'Start again with no sheets',
     startEmptyHint: 'If you have no backup',
     confirmStartEmpty: 'Start again with no sheets?',

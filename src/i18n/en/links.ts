@@ -156,7 +156,7 @@ export const links = {
     revoking: 'Revoking links first',
     notice_one: 'Its live link will be revoked first.',
     notice_other: 'Its {{count}} live links will be revoked first.',
-    replyNotice_one: 'The client’s reply will be deleted from your log too.',
+    replyNotice_one: "The client's reply will be deleted from your log too.",
     replyNotice_other: '{{count}} client replies will be deleted from your log too.',
     allNotice_one: 'Your live link will be revoked first.',
     allNotice_other: 'Your {{count}} live links will be revoked first.',

@@ -14,7 +14,7 @@ import { t } from '../../i18n';
 import { formatCircuitName, formatProtection } from '../../i18n/formatReading';
 import { useEditorNavigation } from '../../navigation/routes';
 import { createThemedStyles } from '../../theme/themedStyles';
-import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { CHROME_FONT_SCALE, RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { ResultCell } from './ResultCell';
 
 interface CircuitCardProps {
@@ -45,13 +45,19 @@ export function CircuitCard({ circuit, readings }: CircuitCardProps): ReactNode 
             {circuit.number}
           </Text>
         </View>
-        <Text preset="strong" numberOfLines={2} fillsRow>
+        <Text preset="strong" numberOfLines={2} maxFontSizeMultiplier={CHROME_FONT_SCALE} fillsRow>
           {description || t('terms.circuitNumber', { number: circuit.number })}
         </Text>
         {circuit.isSpare ? (
           <Badge label={t('terms.spare')} tone="neutral" />
         ) : (
-          <Text preset="secondary" color="neutral" numberOfLines={2} style={styles.design}>
+          <Text
+            preset="secondary"
+            color="neutral"
+            numberOfLines={2}
+            maxFontSizeMultiplier={CHROME_FONT_SCALE}
+            style={styles.design}
+          >
             {design}
           </Text>
         )}
@@ -90,6 +96,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sm,
     backgroundColor: colors.tint.neutral,
   },
-  design: { maxWidth: '42%', textAlign: 'right', marginRight: -SPACING.xs },
+  design: { maxWidth: '34%', textAlign: 'right', marginRight: -SPACING.xs },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingBottom: 10 },
 }));

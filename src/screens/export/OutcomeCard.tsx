@@ -95,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
   titles: { flex: 1, marginLeft: SPACING.xs },
   heading: { justifyContent: 'space-between', rowGap: 2 },
   counts: {
+    alignItems: 'flex-start',
     justifyContent: 'space-around',
     paddingTop: SPACING.md,
     borderTopWidth: 1,
