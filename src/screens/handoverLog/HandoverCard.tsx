@@ -83,7 +83,7 @@ export function HandoverCard({ handover, linkSharer, onDeleted }: HandoverCardPr
       <Columns minWidth={isNarrow ? 128 : 160}>
         <Button
           label={t('handover.card.shareAgain')}
-          icon="share-variant-outline"
+          icon={isNarrow ? undefined : 'share-variant-outline'}
           variant="tonal"
           isBusy={sharing.isPending}
           onPress={() => void confirmSharing(() => sharing.mutate(handover))}
