@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ROOTS = ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'];
@@ -37,6 +39,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // With a cold cache, the first test of a file also transforms React Native's lazy modules.
   testTimeout: 120_000,
+  // The default would leave a two-core machine with a single process.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'unit',
