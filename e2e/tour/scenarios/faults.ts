@@ -48,8 +48,13 @@ export async function visitSlowDisk(tour: TourPage) {
   await visitQueryScreens(tour, 'Disk busy', tour.getControl('progressbar', 'Loading'));
 
   await tour.openTab('Photos');
+  // The picker opens only after a database write, which a blocked read would also block.
+  const [chooser] = await Promise.all([
+    tour.page.waitForEvent('filechooser'),
+    tour.tapButton('Choose from library'),
+  ]);
   await tour.page.getByLabel('Disk busy').check();
-  await tour.pickImages('Choose from library', [await tour.page.screenshot({ type: 'jpeg' })]);
+  await chooser.setFiles('assets/icon.png');
   await tour.inspectState('adding-photo', 'Adding photo 1 of 1');
   await tour.page.getByLabel('Disk busy').uncheck();
   await tour.getButton('Photo 1').waitFor();

@@ -60,6 +60,6 @@ it('names the server of the links', async () => {
 it('says that invalid settings are left out', async () => {
   await openPreview({ sheets: [SHEET], settings: { serverUrl: 'invalid' } });
 
-  expect(screen.getByText(/^The settings in this file can’t be read/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The settings in this file can't be read/)).toBeOnTheScreen();
   expect(screen.queryByRole('switch', { name: 'Also restore settings' })).toBeNull();
 });

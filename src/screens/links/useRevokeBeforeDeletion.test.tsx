@@ -74,7 +74,7 @@ it.each([
 
   await renderLinks(fixture, steps);
 
-  expect(await screen.findByText(/The client’s reply will be deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The client's reply will be deleted/)).toBeOnTheScreen();
   await pressButton('Cancel');
 });
 
