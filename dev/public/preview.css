@@ -19,6 +19,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 #root:has(.device-frame) {
   background: light-dark(#e3e8ef, #07090c);
 }

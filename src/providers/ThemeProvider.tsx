@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ThemeMode } from '../domain/settings';
@@ -23,7 +23,10 @@ export function ThemeProvider({
     <ColorsContext value={colors}>
       {/* The header is dark in both themes. */}
       <StatusBar style="light" />
-      <PaperProvider theme={theme}>{children}</PaperProvider>
+      <PaperProvider theme={theme}>
+        {/* `PaperProvider` resets `animation.scale` to 1, which would ignore reduced motion. */}
+        <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
+      </PaperProvider>
     </ColorsContext>
   );
 }
