@@ -52,7 +52,7 @@ export function usePickPhotos({
   async function pickPhotos(source: PhotoSource): Promise<string[]> {
     if (await isStorageLow(fileSystem)) {
       await showDialog({
-        icon: 'harddisk-remove',
+        icon: 'alert-outline',
         tone: 'warning',
         title: t('evidence.photos.lowStorage.title'),
         message: t('evidence.photos.lowStorage.message'),
