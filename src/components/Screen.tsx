@@ -18,7 +18,7 @@ export interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;
-  /** Set to false for a footer that is too tall to ride above the keyboard. */
+  /** Set to false for a footer that is too tall to stay above the keyboard. */
   isFooterSticky?: boolean;
   /** Set to false if the content is a list, which scrolls and pads itself. */
   isScrollable?: boolean;

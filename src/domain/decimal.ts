@@ -51,7 +51,7 @@ const UNIT_SPELLINGS = new Map([
 
 function removeUnit(text: string, unit: string): string {
   const spelling = UNIT_SPELLINGS.get(unit);
-  if (spelling) return text.replace(spelling, '');
+  if (spelling) return text.normalize('NFC').replace(spelling, '');
   const lowerText = text.trim().toLowerCase();
   const lowerUnit = unit.trim().toLowerCase();
   // "mΩ" and "MΩ" differ only by case, so that unit must match exactly.

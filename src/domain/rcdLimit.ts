@@ -29,13 +29,16 @@ const TRIP_TIMES_MS: Record<RcdType, Record<Exclude<RcdMultiple, 0.5>, PassLimit
 
 const MAX_TYPE_I_RATING_MA = 10;
 
-/** An unnamed RCD counts as general. Under AS/NZS 3000, one of up to 10 mA is Type I. */
+/**
+ * An unnamed RCD counts as general. Under AS/NZS 3000, one of up to 10 mA is Type I, and that
+ * stricter rule also applies until the sheet has a standard.
+ */
 export function resolveRcdType(
   { rcdType, rcdRatingMa }: Protection,
   standard: Standard | null,
 ): RcdType {
   const hasTypeIRating = rcdRatingMa !== null && rcdRatingMa <= MAX_TYPE_I_RATING_MA;
-  if (rcdType === 'general' && standard === 'asnzs3000' && hasTypeIRating) return 'typeI';
+  if (rcdType === 'general' && standard !== 'bs7671' && hasTypeIRating) return 'typeI';
   return rcdType ?? 'general';
 }
 

@@ -68,6 +68,7 @@ export interface Reading {
 export type PlannedTest = Pick<Reading, 'kind' | 'conductor'> &
   Partial<Pick<Reading, 'circuitId' | 'testVoltageV' | 'rcdMultiple' | 'passLimit' | 'limitBasis'>>;
 
+export const DEFAULT_TEST_VOLTAGE_V = 500;
 export const TEST_VOLTAGES_V = [250, 500, 1000] as const;
 
 export function createReading(id: string, test: PlannedTest, limits: DefaultLimits): Reading {
@@ -77,7 +78,7 @@ export function createReading(id: string, test: PlannedTest, limits: DefaultLimi
     circuitId: null,
     valueText: '',
     passFail: null,
-    testVoltageV: test.kind === 'insulationResistance' ? 500 : null,
+    testVoltageV: test.kind === 'insulationResistance' ? DEFAULT_TEST_VOLTAGE_V : null,
     rcdMultiple: test.kind === 'rcdTrip' ? 1 : null,
     passLimit: defaultLimit,
     limitBasis: { source: 'default' },

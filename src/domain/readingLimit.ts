@@ -109,7 +109,7 @@ export function applyLimit(reading: Reading, limit: LimitFields): Reading {
   return applyChanges(reading, isSameLimit ? limit : { ...limit, overrideResult: null });
 }
 
-/** True after an edit of a circuit's text, which arrives with every key press. */
+/** Compares only the circuit fields on which limits depend. */
 function hasSameCircuitProtections(previous: Sheet, sheet: Sheet): boolean {
   const listProtections = ({ circuits }: Sheet): [string, Protection][] =>
     circuits.map(({ id, protection }) => [id, protection]);

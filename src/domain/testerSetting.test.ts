@@ -27,6 +27,14 @@ it('carries nothing from a reading that was skipped over', () => {
   expect(carrySetting({ testVoltageV: 1000, valueText: '' }, {})?.testVoltageV).toBe(500);
 });
 
+it('never turns a trip test into a no-trip test', () => {
+  expect(carrySetting({ ...RCD, rcdMultiple: 0.5 }, RCD)?.rcdMultiple).toBe(1);
+});
+
+it('keeps a test voltage that was chosen for the next reading', () => {
+  expect(carrySetting({}, { testVoltageV: 250 })?.testVoltageV).toBe(250);
+});
+
 it('plans a round only for the RCDs that lack that multiple', () => {
   const sheet = buildSheet({
     circuits: ['due', 'done', 'noRcd'].map((id) => buildCircuit({ id })),

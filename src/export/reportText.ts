@@ -5,7 +5,7 @@ import { countAnswers } from '../domain/qa';
 import { UNIT_BY_KIND, type Reading } from '../domain/reading';
 import type { Sheet } from '../domain/sheet';
 import type { SheetSummary } from '../domain/sheetSummary';
-import { joinParts } from '../domain/text';
+import { joinParts, exceedsLength, truncateToLength } from '../domain/text';
 import { getUtcOffset, type Timestamp } from '../domain/time';
 import { t } from '../i18n';
 import { formatLimitBasis, formatPassLimit } from '../i18n/formatReading';
@@ -72,8 +72,7 @@ export function truncateList(items: string[], maxCount: number): string[] {
 
 /** Shortens a heading or a reference whose full text prints elsewhere. */
 export function truncateText(text: string, maxLength: number): string {
-  const characters = Array.from(text);
-  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength).join('')}…`;
+  return exceedsLength(text, maxLength) ? `${truncateToLength(text, maxLength)}…` : text;
 }
 
 /** Returns the distinct `values`, limited in length and in count. */

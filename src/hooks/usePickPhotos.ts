@@ -10,7 +10,10 @@ export type PhotoSource = 'camera' | 'library';
 
 interface PickOptions {
   allowsMultiple: boolean;
-  /** Stored while the picker is open, because Android can kill the app behind it. */
+  /**
+   * Stored as `pendingPhoto`, because Android can kill the app behind the picker. The caller
+   * clears it once it has imported the picked files.
+   */
   destination: PendingPhoto | null;
 }
 
@@ -29,12 +32,12 @@ export function usePickPhotos({
   async function openPicker(source: PhotoSource): Promise<PickResult> {
     updateSettings({ pendingPhoto: destination });
     await flushSettings();
-    try {
-      if (source === 'camera') return await photoPicker.takePhoto();
-      return await photoPicker.pickFromLibrary({ allowsMultiple });
-    } finally {
-      updateSettings({ pendingPhoto: null });
-    }
+    const result =
+      source === 'camera'
+        ? await photoPicker.takePhoto()
+        : await photoPicker.pickFromLibrary({ allowsMultiple });
+    if (result.outcome !== 'picked') updateSettings({ pendingPhoto: null });
+    return result;
   }
 
   function explainDenial(source: PhotoSource): Promise<'library' | 'settings' | null> {

@@ -39,10 +39,10 @@ export async function visitLinks(tour: TourPage) {
   const links = new LinksPage(page);
   await openConnectedExport(tour);
 
-  const releaseRequests = await blockRequests(page, '**/api/handovers');
+  const releaseRequests = await blockRequests(page, '**/api/handovers/*/pdf');
   await tour.tapButton('Share as link');
   await tour.inspectDialog('confirm-upload', 'Upload and share');
-  await tour.inspectState('progress', 'Connecting to the server');
+  await tour.inspectState('progress', /^(Connecting|Uploading|Finishing)/);
   releaseRequests();
   const url = await links.readSharedUrl();
   await tour.tapButtons('Back', 'Back', 'Handover log');

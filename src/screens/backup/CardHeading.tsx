@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconDisc } from '../../components/IconDisc';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { SPACING } from '../../theme/tokens';
 
 interface CardHeadingProps extends Pick<ComponentProps<typeof IconDisc>, 'icon' | 'tone'> {
@@ -12,10 +13,11 @@ interface CardHeadingProps extends Pick<ComponentProps<typeof IconDisc>, 'icon' 
 }
 
 export function CardHeading({ title, subtitle, ...iconProps }: CardHeadingProps): ReactNode {
+  useAnnouncement(title);
   return (
     <Row style={styles.row}>
       <IconDisc {...iconProps} size={48} />
-      <View style={styles.text} aria-live="polite">
+      <View style={styles.text}>
         <Text preset="cardTitle" role="heading">
           {title}
         </Text>

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PresetNumberField } from '../../components/PresetNumberField';
 import { Text } from '../../components/Text';
@@ -22,18 +21,14 @@ export function AddCircuitsScreen({ navigation }: EditorScreenProps<'AddCircuits
   const [design, setDesign] = useState(DEFAULT_CIRCUIT_DESIGN);
   const isTooMany = count > MAX_CIRCUITS_PER_ADD;
 
-  const footer = (
-    <Button
-      label={t('circuits.addCount', { count })}
-      icon="plus"
-      isDisabled={isTooMany}
-      onPress={() =>
-        editSheet((sheet) => addCircuits(sheet, { count, design }, context), navigation.goBack)
-      }
-    />
-  );
+  const submitAction = {
+    label: t('circuits.addCount', { count }),
+    isDisabled: isTooMany,
+    onPress: (): void =>
+      editSheet((sheet) => addCircuits(sheet, { count, design }, context), navigation.goBack),
+  };
   return (
-    <EditorSubScreen title={t('circuits.add')} backKind="close" footer={footer}>
+    <EditorSubScreen title={t('circuits.add')} backKind="close" submitAction={submitAction}>
       <Card>
         <PresetNumberField
           label={t('circuits.count')}

@@ -13,10 +13,16 @@ import { SaveFailedBanner } from './SaveFailedBanner';
 interface EditorSubScreenProps extends Omit<StackScreenProps, 'banner'> {
   /** Moves on to the next item of the same list. It stands beside Done. */
   nextAction?: { label: string; onPress: () => void };
+  /** Replaces Done, for a form that applies its changes at the end. */
+  submitAction?: { label: string; isDisabled: boolean; onPress: () => void };
 }
 
 /** A screen above the editor's tabs. By default it names the sheet and ends with Done. */
-export function EditorSubScreen({ nextAction, ...props }: EditorSubScreenProps): ReactNode {
+export function EditorSubScreen({
+  nextAction,
+  submitAction,
+  ...props
+}: EditorSubScreenProps): ReactNode {
   const navigation = useEditorNavigation();
   const sheetTitle = useEditorState((state) => formatSheetTitle(state.sheet));
   const [invalidInputCount, setInvalidInputCount] = useState(0);
@@ -32,8 +38,9 @@ export function EditorSubScreen({ nextAction, ...props }: EditorSubScreenProps):
       {nextAction && <Button {...nextAction} variant="tonal" isDisabled={isDisabled} />}
       <Button
         label={t('common.done')}
-        isDisabled={isDisabled}
         onPress={() => navigation.goBack()}
+        {...submitAction}
+        isDisabled={isDisabled || submitAction?.isDisabled}
       />
     </Columns>
   );

@@ -4,7 +4,7 @@ import { InvalidInputContext } from '../../components/invalidInputContext';
 import type { Section } from '../../domain/sections';
 import { useEditorActions } from '../../providers/EditorProvider';
 
-/** Tells the editor about a tab's invalid fields, which cost the tab its tick and block Mark ready. */
+/** Tells the editor about a tab's invalid fields, which mark it incomplete and block Mark ready. */
 export function SectionInputs({
   section,
   children,

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import type { Appearance } from '../../components/stateAppearance';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { isFinal } from '../../domain/link';
 import { useLinkRefresh, useLinks } from '../../hooks/useLinks';
 import { t } from '../../i18n';
@@ -36,9 +37,10 @@ export function LinkRefreshBanner(): ReactNode {
   const colors = useColors();
   const links = useLinks();
   const refresh = useLinkRefresh(ALL_LINKS);
-  if (links.every(isFinal)) return null;
-
   const { label, tone, icon } = describeRefresh(refresh);
+  const isVisible = !links.every(isFinal);
+  useAnnouncement(isVisible ? label : '');
+  if (!isVisible) return null;
   return (
     <View style={[styles.banner, tone === 'warning' && styles.warning]}>
       <Row style={styles.content}>
@@ -47,7 +49,7 @@ export function LinkRefreshBanner(): ReactNode {
           preset="secondary"
           color={tone}
           fillsRow
-          aria-live="polite"
+
           maxFontSizeMultiplier={CHROME_FONT_SCALE}
           style={styles.label}
         >

@@ -48,7 +48,7 @@ export function PackForm({ sheets }: { sheets: PackSheet[] }): ReactNode {
     linkSharer.cancelUpload();
   }
 
-  function loadSheets(): Promise<Sheet[]> {
+  function loadSheetsInPageOrder(): Promise<Sheet[]> {
     return Promise.all(sheetIds.map((id) => database.read((orm) => loadSheet(orm, id))));
   }
 
@@ -73,7 +73,7 @@ export function PackForm({ sheets }: { sheets: PackSheet[] }): ReactNode {
       </Card>
       <MixedClientsNotice sheets={sheets} />
       <IncompleteNotice sheets={sheets} />
-      <ExportOptions loadSheets={loadSheets} onCostsChange={cancelSharing} />
+      <ExportOptions loadSheets={loadSheetsInPageOrder} onCostsChange={cancelSharing} />
       <Section title={t('handover.pack.sheets')} />
     </Stack>
   );

@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { usePickPhotos, type PhotoSource } from '../../hooks/usePickPhotos';
 import { t } from '../../i18n';
 import { useEditorActions, useEditorState } from '../../providers/EditorProvider';
+import { useSettingsActions } from '../../providers/SettingsProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { useImportPhotos, type ImportProgress } from './useImportPhotos';
 
@@ -22,6 +23,7 @@ export function useAddPhotos(defectId: string | null): PhotoAdder {
     destination: { sheetId, defectId },
   });
   const { progress, importPhotos } = useImportPhotos();
+  const { updateSettings } = useSettingsActions();
   const showToast = useShowToast();
   const isRunning = useRef(false);
 
@@ -38,6 +40,7 @@ export function useAddPhotos(defectId: string | null): PhotoAdder {
     },
     onError: () => showToast(t('common.actionFailed')),
     onSettled() {
+      updateSettings({ pendingPhoto: null });
       isRunning.current = false;
     },
   });

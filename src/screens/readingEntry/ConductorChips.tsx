@@ -30,7 +30,7 @@ interface ConductorChipsProps {
 export function ConductorChips({ reading, equipmentType }: ConductorChipsProps): ReactNode {
   const navigation = useEditorNavigation();
   const { editSheet } = useEditorActions();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(reading.id);
   const choices = listConductorChoices(reading.kind, equipmentType);
   const group = findChoiceGroup(choices, reading.conductor);
   const isListed = group.includes(reading.conductor) || isBlank(reading.conductor);

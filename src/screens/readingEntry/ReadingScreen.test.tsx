@@ -31,6 +31,13 @@ it('brings a replaced value back with Undo', async () => {
   expect(screen.getByLabelText('Measured value')).toHaveDisplayValue('>999');
 });
 
+it('brings an override back with its replaced value', async () => {
+  await openReading({ valueText: '250', overrideResult: 'fail', note: 'Unstable' });
+  await pressButton('4');
+  await pressButton('Undo');
+  expect(await screen.findByText('Overridden from Pass')).toBeOnTheScreen();
+});
+
 it('announces the result', async () => {
   await openReading();
   await fillField('Measured value', '250');

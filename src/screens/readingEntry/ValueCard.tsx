@@ -1,11 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { RESULT_APPEARANCE } from '../../components/stateAppearance';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Reading } from '../../domain/reading';
 import { assessReading } from '../../domain/readingResult';
 import { findRow } from '../../domain/rows';
@@ -41,9 +42,7 @@ export function ValueCard(props: ValueCardProps): ReactNode {
     [subject, formatReadingValue(reading), resultAppearance.label, explanation],
     '. ',
   );
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <Card style={[styles.card, { borderColor: tone === 'neutral' ? colors.border : colors[tone] }]}>

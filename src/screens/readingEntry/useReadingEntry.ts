@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react';
 
 import { applyKey, type Key } from '../../domain/keypad';
 import type { Reading } from '../../domain/reading';
-import { setReadingValue, type ReadingValue } from '../../domain/readingEdits';
+import { setOverride, setReadingValue, type ReadingValue } from '../../domain/readingEdits';
 import { getResult } from '../../domain/readingResult';
 import { findNextReading, getSequence } from '../../domain/readingSequence';
 import { findRow } from '../../domain/rows';
@@ -40,7 +40,7 @@ export function useReadingEntry(readingId: string, circuitId: string | undefined
   const { haptics } = useServices();
   const showToast = useShowToast();
 
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(readingId);
   const editedReadingId = useRef<string>(null);
 
   return useMemo((): ReadingEntry => {
@@ -78,7 +78,9 @@ export function useReadingEntry(readingId: string, circuitId: string | undefined
 
     function pressKey(key: Key): void {
       haptics.playFeedback('selection');
-      const valueText = findRow(store.getState().sheet.readings, readingId)?.valueText ?? '';
+      const reading = findRow(store.getState().sheet.readings, readingId);
+      if (!reading) return;
+      const { valueText, overrideResult } = reading;
       const isFirstKey = editedReadingId.current !== readingId;
       if (!isFirstKey || valueText === '' || key === 'backspace') {
         setValue({ valueText: applyKey(valueText, key) });
@@ -87,7 +89,17 @@ export function useReadingEntry(readingId: string, circuitId: string | undefined
       // Typing starts the value afresh. Appended to ">999", a failing 0.4 would pass.
       setValue({ valueText: applyKey('', key) }, () =>
         showUndoToast(t('readings.entry.replaced', { value: valueText }), () =>
-          setValue({ valueText }),
+          editSheet(
+            (sheet) =>
+              setOverride(
+                setReadingValue(sheet, readingId, { valueText }),
+                readingId,
+                overrideResult,
+              ),
+            () => {
+              editedReadingId.current = null;
+            },
+          ),
         ),
       );
     }
