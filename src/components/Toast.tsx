@@ -54,7 +54,7 @@ export function Toast({
 }
 
 const styles = StyleSheet.create({
-  anchor: { ...CONTENT_COLUMN, position: 'absolute' },
+  anchor: { ...CONTENT_COLUMN, position: 'absolute', pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   wrapper: { position: 'relative', paddingBottom: 0 },
   snackbar: {

@@ -12,6 +12,14 @@ it.each([
   expect(findWorstReading(readings, kind)?.valueText).toBe(expected);
 });
 
+it('shows the trip time of an RCD that also held at ×½', () => {
+  const readings = [
+    buildReading({ kind: 'rcdTrip', valueText: 'No trip', passLimit: { limitType: 'noTrip' } }),
+    buildReading({ kind: 'rcdTrip', valueText: '28' }),
+  ];
+  expect(findWorstReading(readings, 'rcdTrip')?.valueText).toBe('28');
+});
+
 it('ignores a superseded failure', () => {
   const readings = [
     buildReading({ id: 'failed', valueText: '0.4' }),

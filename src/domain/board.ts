@@ -17,6 +17,7 @@ const RANK_BY_RESULT: Record<Result, number> = { fail: 0, notTested: 1, pass: 2 
 
 /** Returns a number that is lower for a poorer value: low insulation, or high anything else. */
 function scoreValue(reading: Reading): number {
+  if (reading.passLimit?.limitType === 'noTrip') return Number.MAX_VALUE;
   const { measurement } = assessReading(reading);
   const amount = measurement.type === 'quantity' ? measurement.amount.toNumber() : Number.MAX_VALUE;
   return reading.passLimit?.limitType === 'min' ? amount : -amount;

@@ -90,6 +90,10 @@ export function createReading(id: string, test: PlannedTest, limits: DefaultLimi
   };
 }
 
+export function hasLowTestVoltage({ testVoltageV }: Reading): boolean {
+  return testVoltageV !== null && testVoltageV < TEST_VOLTAGES_V[0];
+}
+
 /** True once the fitter has entered a value, a polarity or a reason for not testing. */
 export function hasValue(reading: Reading): boolean {
   return reading.passFail !== null || !isBlank(reading.valueText);

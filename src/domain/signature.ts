@@ -27,3 +27,8 @@ export function signSheet(sheet: Sheet, signature: Signature): Sheet {
   const { signatures } = removeSignature(sheet, signature.role);
   return { ...sheet, signatures: [...signatures, signature] };
 }
+
+/** Returns the name typed on the QA tab, or else that of whoever signed as reviewer. */
+export function getReviewerName({ reviewer, signatures }: Sheet): string {
+  return reviewer.trim() || (signatures.find(({ role }) => role === 'reviewer')?.name ?? '');
+}

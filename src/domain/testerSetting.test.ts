@@ -1,6 +1,6 @@
-import { buildCircuit, buildReading, buildSheet } from '../../test/builders';
+import { buildCircuit, buildReading, buildSheet, READING_CONTEXT } from '../../test/builders';
 import type { Reading } from './reading';
-import { carryTesterSetting, planRcdRound } from './testerSetting';
+import { carryTesterSetting, changeRcdMultiple, planRcdRound } from './testerSetting';
 
 const RCD = { kind: 'rcdTrip' } as const;
 
@@ -33,6 +33,17 @@ it('never turns a trip test into a no-trip test', () => {
 
 it('keeps a test voltage that was chosen for the next reading', () => {
   expect(carrySetting({}, { testVoltageV: 250 })?.testVoltageV).toBe(250);
+});
+
+it('leaves a trip test outstanding when the only one becomes a ×½ test', () => {
+  const reading = buildReading(RCD);
+  const sheet = changeRcdMultiple(
+    buildSheet({ readings: [reading] }),
+    reading,
+    0.5,
+    READING_CONTEXT,
+  );
+  expect(sheet.readings.map(({ rcdMultiple }) => rcdMultiple)).toEqual([0.5, 1]);
 });
 
 it('plans a round only for the RCDs that lack that multiple', () => {

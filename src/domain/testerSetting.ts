@@ -1,11 +1,15 @@
 import type { RcdMultiple } from './rcdLimit';
 import { DEFAULT_TEST_VOLTAGE_V, hasValue, type PlannedTest, type Reading } from './reading';
-import { setRcdMultiple, setTestVoltage } from './readingEdits';
-import { getResult } from './readingResult';
+import { addReadings, setRcdMultiple, setTestVoltage, type ReadingContext } from './readingEdits';
+import { getCurrentReadings, getResult } from './readingResult';
 import type { Sheet } from './sheet';
 
-function hasRcdTest(sheet: Sheet, circuitId: string | null, multiple: RcdMultiple): boolean {
-  return sheet.readings.some(
+export function findRcdTest(
+  sheet: Sheet,
+  circuitId: string | null,
+  multiple: RcdMultiple,
+): Reading | undefined {
+  return getCurrentReadings(sheet.readings).find(
     (reading) => reading.circuitId === circuitId && reading.rcdMultiple === multiple,
   );
 }
@@ -24,9 +28,22 @@ export function carryTesterSetting(sheet: Sheet, taken: Reading, next: Reading):
   const replacesTripTest =
     taken.rcdMultiple > 1 &&
     next.rcdMultiple === 1 &&
-    !hasRcdTest(sheet, taken.circuitId, 1) &&
-    !hasRcdTest(sheet, next.circuitId, taken.rcdMultiple);
+    !findRcdTest(sheet, taken.circuitId, 1) &&
+    !findRcdTest(sheet, next.circuitId, taken.rcdMultiple);
   return replacesTripTest ? setRcdMultiple(sheet, next.id, taken.rcdMultiple) : sheet;
+}
+
+/** Holding at ×½ does not show that an RCD works, so a trip test is added if none would remain. */
+export function changeRcdMultiple(
+  sheet: Sheet,
+  { id, circuitId, conductor }: Reading,
+  multiple: RcdMultiple,
+  context: ReadingContext,
+): Sheet {
+  const edited = setRcdMultiple(sheet, id, multiple);
+  const hasTripTest = ([1, 2, 5] as const).some((other) => findRcdTest(edited, circuitId, other));
+  if (hasTripTest) return edited;
+  return addReadings(edited, [{ kind: 'rcdTrip', circuitId, conductor }], context);
 }
 
 /** Returns a test at `rcdMultiple` for each circuit whose RCD is tested, but not yet at it. */
@@ -35,7 +52,7 @@ export function planRcdRound(sheet: Sheet, rcdMultiple: RcdMultiple): PlannedTes
     const existing = sheet.readings.find(
       (reading) => reading.circuitId === circuitId && reading.kind === 'rcdTrip',
     );
-    if (!existing || hasRcdTest(sheet, circuitId, rcdMultiple)) return [];
+    if (!existing || findRcdTest(sheet, circuitId, rcdMultiple)) return [];
     return [{ kind: 'rcdTrip', conductor: existing.conductor, circuitId, rcdMultiple }];
   });
 }

@@ -15,6 +15,10 @@ export function getCalendarDate(timestamp: Timestamp): CalendarDate {
   return timestamp.slice(0, 10);
 }
 
+export function isFutureDate(date: CalendarDate): boolean {
+  return date > getCalendarDate(createTimestamp());
+}
+
 /** Returns the clock time ("09:12") at which `timestamp` was taken. */
 export function getClockTime(timestamp: Timestamp): string {
   return timestamp.slice(11, 16);

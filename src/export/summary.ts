@@ -6,6 +6,7 @@ import { countResults, getCurrentReadings, getResult } from '../domain/readingRe
 import { isIsolationProven } from '../domain/safety';
 import type { Settings } from '../domain/settings';
 import type { Sheet } from '../domain/sheet';
+import { getReviewerName } from '../domain/signature';
 import { summarizeSheet } from '../domain/sheetSummary';
 import { isBlank, joinParts } from '../domain/text';
 import { getClockTime } from '../domain/time';
@@ -112,7 +113,7 @@ function listOutcomeLines(sheet: Sheet, settings: CostSettings): string[] {
     formatLine(t('report.field.recommendation'), formatHeadline(summary)),
     sheet.recommendation ? formatProvisional(summary) : '',
     formatLine(t('report.field.conditions'), sheet.conditions),
-    formatLine(t('report.field.reviewer'), sheet.reviewer),
+    formatLine(t('report.field.reviewer'), getReviewerName(sheet)),
     formatLine(t('report.summary.signedBy'), joinParts(signers, ', ')),
   ];
 }

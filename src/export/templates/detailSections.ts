@@ -1,6 +1,7 @@
 import { isCalibrationExpired, type Instrument } from '../../domain/instrument';
 import { hasValue, isLiveTest } from '../../domain/reading';
 import type { Sheet } from '../../domain/sheet';
+import { getReviewerName } from '../../domain/signature';
 import { isBlank, joinParts } from '../../domain/text';
 import type { CalendarDate, Timestamp } from '../../domain/time';
 import { t } from '../../i18n';
@@ -36,7 +37,7 @@ export function renderIdentity(sheet: Sheet): Html {
     [t('report.field.testType'), t(`terms.testType.${sheet.testType}`)],
     [t('report.field.testDate'), formatDate(sheet.testDate)],
     [t('report.field.technician'), sheet.technician],
-    [t('report.field.reviewer'), sheet.reviewer],
+    [t('report.field.reviewer'), getReviewerName(sheet)],
   ];
   return renderSection(t('report.section.identity'), renderFieldRows(fields));
 }

@@ -40,6 +40,7 @@ export const editor = {
     testType: 'Test type',
     technician: 'Technician',
     testDate: 'Test date',
+    futureDate: 'This date is in the future',
     job: 'Job',
     client: 'Client',
     jobNo: 'Job number',

@@ -29,6 +29,8 @@ export const readings = {
     limit: 'Limit',
     editLimit: 'Edit limit, {{limit}}, {{basis}}',
     replaced: 'Replaced {{value}}',
+    correctFirst: 'Correct or clear this value first',
+    lowTestVoltage: 'Insulation is normally tested at 250 V or more. Check the test voltage.',
     next: 'Next',
     nextKind: 'Now testing {{kind}}',
     repeat: 'Repeat {{value}}',

@@ -31,6 +31,11 @@ describe('Identity', () => {
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('Plant B');
   });
 
+  it('flags a test date in the future', async () => {
+    await renderEditor(buildSheet({ testDate: '2999-01-01' }), 'Identity');
+    expect(await screen.findByText('This date is in the future')).toBeOnTheScreen();
+  });
+
   it('flags calibration that had expired on the test date', async () => {
     const instrument = { id: '1', model: 'MFT', serialNo: '', calibrationDueDate: '2027-01-07' };
     await renderEditor(buildSheet({ instruments: [instrument] }), 'Identity');

@@ -5,12 +5,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
 import { Columns } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { NumberField } from '../../components/NumberField';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SelectField } from '../../components/SelectField';
 import { listIdentityBlockers } from '../../domain/readiness';
 import { EQUIPMENT_TYPES, TEST_TYPES } from '../../domain/sheet';
+import { isFutureDate } from '../../domain/time';
 import { useScrollTargets } from '../../hooks/useScrollTargets';
 import { useSheetFields } from '../../hooks/useSheetFields';
 import { t } from '../../i18n';
@@ -135,6 +137,9 @@ export function IdentityTab(): ReactNode {
             value={sheet.testDate}
             onChange={(testDate) => updateFields({ testDate })}
           />
+          {isFutureDate(sheet.testDate) && (
+            <Notice tone="warning" message={t('editor.identity.futureDate')} />
+          )}
         </Card>
       </Section>
 

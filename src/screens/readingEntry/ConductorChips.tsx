@@ -4,12 +4,13 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { listConductorChoices } from '../../domain/conductors';
 import { hasValue, type Reading } from '../../domain/reading';
 import { setReadingConductor } from '../../domain/readingEdits';
+import { getCurrentReadings } from '../../domain/readingResult';
 import type { EquipmentType } from '../../domain/sheet';
 import { isBlank } from '../../domain/text';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { t } from '../../i18n';
 import { useEditorNavigation } from '../../navigation/routes';
-import { useEditorActions } from '../../providers/EditorProvider';
+import { useEditorActions, useEditorStore } from '../../providers/EditorProvider';
 
 const CHIP_COUNT = 3;
 
@@ -26,9 +27,13 @@ interface ConductorChipsProps {
   equipmentType: EquipmentType;
 }
 
-/** The likeliest conductors. "Other…" leads to all of them and to free text. */
+/**
+ * The likeliest conductors. A chip opens that conductor's reading if there is one, and otherwise
+ * relabels this reading. "Other…" leads to every conductor and to free text.
+ */
 export function ConductorChips({ reading, equipmentType }: ConductorChipsProps): ReactNode {
   const navigation = useEditorNavigation();
+  const store = useEditorStore();
   const { editSheet } = useEditorActions();
   const showUndoToast = useUndoToast(reading.id);
   const choices = listConductorChoices(reading.kind, equipmentType);
@@ -41,6 +46,16 @@ export function ConductorChips({ reading, equipmentType }: ConductorChipsProps):
 
   function chooseConductor(conductor: string): void {
     if (conductor === reading.conductor) return;
+    const existing = getCurrentReadings(store.getState().sheet.readings).find(
+      (other) =>
+        other.kind === reading.kind &&
+        other.circuitId === reading.circuitId &&
+        other.conductor === conductor,
+    );
+    if (existing) {
+      navigation.setParams({ readingId: existing.id });
+      return;
+    }
     setConductor(conductor, () => {
       // A tap that was meant to open another reading would relabel this one's value.
       if (!hasValue(reading)) return;

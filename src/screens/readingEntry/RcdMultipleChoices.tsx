@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { RCD_MULTIPLES, type RcdMultiple } from '../../domain/rcdLimit';
 import { hasValue, type Reading } from '../../domain/reading';
-import { addReadings, setRcdMultiple } from '../../domain/readingEdits';
-import { planRcdRound } from '../../domain/testerSetting';
+import { addReadings } from '../../domain/readingEdits';
+import { changeRcdMultiple, findRcdTest, planRcdRound } from '../../domain/testerSetting';
 import { useReadingContext } from '../../hooks/useCreationContext';
 import { t } from '../../i18n';
 import { formatRcdMultiple, formatReadingValue } from '../../i18n/formatReading';
 import { useEditorNavigation } from '../../navigation/routes';
 import { useDialogs } from '../../providers/DialogProvider';
-import { useEditorActions } from '../../providers/EditorProvider';
+import { useEditorActions, useEditorStore } from '../../providers/EditorProvider';
 
 type Intent = 'change' | 'add' | 'addRound';
 
@@ -18,6 +18,7 @@ const CHOICES = RCD_MULTIPLES.map((value) => ({ value, label: formatRcdMultiple(
 
 export function RcdMultipleChoices({ reading }: { reading: Reading }): ReactNode {
   const navigation = useEditorNavigation();
+  const store = useEditorStore();
   const { editSheet } = useEditorActions();
   const { showDialog } = useDialogs();
   const { limits, createId } = useReadingContext();
@@ -52,9 +53,15 @@ export function RcdMultipleChoices({ reading }: { reading: Reading }): ReactNode
 
   async function chooseMultiple(rcdMultiple: RcdMultiple): Promise<void> {
     if (rcdMultiple === reading.rcdMultiple) return;
+    const existing = findRcdTest(store.getState().sheet, reading.circuitId, rcdMultiple);
+    if (existing?.conductor === reading.conductor) {
+      navigation.setParams({ readingId: existing.id });
+      return;
+    }
     const intent = hasValue(reading) ? await askForIntent(rcdMultiple) : 'change';
     if (intent === 'add' || intent === 'addRound') addReading(rcdMultiple, intent === 'addRound');
-    if (intent === 'change') editSheet((sheet) => setRcdMultiple(sheet, reading.id, rcdMultiple));
+    if (intent === 'change')
+      editSheet((sheet) => changeRcdMultiple(sheet, reading, rcdMultiple, { limits, createId }));
   }
 
   return (

@@ -38,6 +38,26 @@ it('brings an override back with its replaced value', async () => {
   expect(await screen.findByText('Overridden from Pass')).toBeOnTheScreen();
 });
 
+it("opens a conductor's own reading instead of relabelling a failure", async () => {
+  const readings = [buildReading({ valueText: '0.4' }), buildReading({ conductor: 'N–E' })];
+  await renderEditor(buildSheet({ readings }), 'Readings');
+  await pressButton(/ L–E, /);
+  await pressControl('radio', 'N–E');
+  expect(await screen.findByText(/^Reading 2 of 2/)).toBeOnTheScreen();
+});
+
+it('stays on a value that is unfinished', async () => {
+  await openReading();
+  await pressButton('Decimal point');
+  await pressButton('Done');
+  expect(await screen.findByText('Correct or clear this value first')).toBeOnTheScreen();
+});
+
+it('warns of an unusually low test voltage', async () => {
+  await openReading({ testVoltageV: 50 });
+  expect(await screen.findByText(/Check the test voltage/)).toBeOnTheScreen();
+});
+
 it('announces the result', async () => {
   await openReading();
   await fillField('Measured value', '250');

@@ -4,7 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useIsCompact } from '../../components/useIsCompact';
-import type { Reading } from '../../domain/reading';
+import { hasLowTestVoltage, type Reading } from '../../domain/reading';
 import { findRetest } from '../../domain/readingEdits';
 import { getCurrentReadings, getResult } from '../../domain/readingResult';
 import { findNextReading, findRepeatableValue, getSequence } from '../../domain/readingSequence';
@@ -46,7 +46,8 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
   const sequence = getSequence(sheet, circuitId);
   const goesDownBoard = reading.circuitId !== null && circuitId === undefined;
   const counted = getCurrentReadings(sequence).filter(
-    ({ kind }) => !goesDownBoard || kind === reading.kind,
+    ({ kind, rcdMultiple }) =>
+      !goesDownBoard || (kind === reading.kind && rcdMultiple === reading.rcdMultiple),
   );
   const position = { position: counted.indexOf(reading) + 1, total: counted.length };
   const nextLabel = t(findNextReading(sequence, readingId) ? 'readings.entry.next' : 'common.done');
@@ -86,6 +87,9 @@ export function ReadingScreen({ route }: EditorScreenProps<'Reading'>): ReactNod
       <ValueCard reading={reading} entry={entry} usesKeyboard={keyboardReadingId === readingId} />
       {reading.kind !== 'polarity' && <TestSettingsCard reading={reading} kind={reading.kind} />}
       {isCompact && conductorChips}
+      {hasLowTestVoltage(reading) && (
+        <Notice tone="warning" message={t('readings.entry.lowTestVoltage')} />
+      )}
       {failedReading && (
         <Notice
           tone="primary"

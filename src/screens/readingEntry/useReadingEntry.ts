@@ -3,7 +3,7 @@ import { useMemo, useRef } from 'react';
 import { applyKey, type Key } from '../../domain/keypad';
 import type { Reading } from '../../domain/reading';
 import { setOverride, setReadingValue, type ReadingValue } from '../../domain/readingEdits';
-import { getResult } from '../../domain/readingResult';
+import { assessReading, getResult, isUnresolved } from '../../domain/readingResult';
 import { findNextReading, getSequence } from '../../domain/readingSequence';
 import { findRow } from '../../domain/rows';
 import { carryTesterSetting } from '../../domain/testerSetting';
@@ -50,6 +50,11 @@ export function useReadingEntry(readingId: string, circuitId: string | undefined
       const sequence = getSequence(store.getState().sheet, circuitId);
       const current = findRow(sequence, readingId);
       const next = findNextReading(sequence, readingId);
+      if (current && isUnresolved(current) && assessReading(current).verdict === 'invalid') {
+        haptics.playFeedback('error');
+        showToast(t('readings.entry.correctFirst'));
+        return;
+      }
       if (current) haptics.playFeedback(FEEDBACK_BY_RESULT[getResult(current)]);
       if (!next) {
         if (navigation.isFocused()) navigation.goBack();
